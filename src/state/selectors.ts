@@ -1,0 +1,20 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { Game } from '@game/types';
+import { createMaze } from '@maze';
+
+import type { RootState } from './rootReducer';
+
+export const selectActiveGame = (state: RootState) => state.game.active;
+
+export const selectSettings = (state: RootState) => state.settings;
+
+/** The cache is weakly keyed by the spec object, so an entry lives no longer than its game. */
+export const selectMazeOfGame = createSelector([(game: Game) => game.spec], spec =>
+  createMaze(spec)
+);
+
+export function selectGameById(state: RootState, id: string): Game | undefined {
+  const { active } = state.game;
+  return active?.id === id ? active : state.history.games.find(game => game.id === id);
+}
