@@ -1,0 +1,21 @@
+/** Stroke widths and radii of the board in cell units, shared by the Skia and SVG drawings. */
+export const BOARD_METRICS = {
+  wallWidth: 0.34,
+  pathWidth: 0.5,
+  backtrackedDotWidth: 0.3,
+  backtrackedDotOpacity: 0.5,
+  tintWidth: 1.2,
+  solutionWidth: 0.42,
+  frontierWidth: 0.96,
+  frontierHoleWidth: 0.52,
+  currentDotWidth: 0.9,
+  arrowheadOutlineWidth: 0.25,
+  markerRingWidth: 0.18,
+  startRadius: 0.36,
+  exitRadius: 0.6,
+  exitDotRadius: 0.3,
+  playerRadius: 0.48,
+  playerRimRadius: 0.62,
+  playerHaloRadius: 0.92,
+  playerHaloOpacity: 0.22,
+} as const;

@@ -1,0 +1,113 @@
+import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+
+import { FONTS } from './typography';
+
+const lightTheme = {
+  ...MD3LightTheme,
+  fonts: FONTS,
+  cardShadow: '0 1px 3px rgba(15, 23, 42, 0.1), 0 4px 12px rgba(15, 23, 42, 0.05)',
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: '#7C3AED',
+    onPrimary: '#FFFFFF',
+    primaryContainer: '#F3E8FF',
+    onPrimaryContainer: '#4C1D95',
+    tertiaryContainer: '#FEF3C7',
+    onTertiaryContainer: '#92400E',
+    success: '#059669',
+    successContainer: '#D1FAE5',
+    onSuccessContainer: '#065F46',
+    error: '#B91C1C',
+    onError: '#FFFFFF',
+    errorContainer: '#FEE2E2',
+    onErrorContainer: '#991B1B',
+    background: '#F8FAFC',
+    onBackground: '#0F172A',
+    surface: '#FFFFFF',
+    onSurface: '#0F172A',
+    surfaceVariant: '#F1F5F9',
+    onSurfaceVariant: '#475569',
+    surfaceDisabled: '#E2E8F0',
+    onSurfaceDisabled: '#64748B',
+    outline: '#94A3B8',
+    outlineVariant: '#CBD5E1',
+    inverseSurface: '#1E293B',
+    inverseOnSurface: '#F8FAFC',
+    inversePrimary: '#C4B5FD',
+    appBar: '#7C3AED',
+    onAppBar: '#FFFFFF',
+    backdrop: 'rgba(15, 23, 42, 0.6)',
+  },
+  board: {
+    background: '#FFFFFF',
+    wall: '#334155',
+    player: '#EF4444',
+    playerRim: '#FFFFFF',
+    exit: '#059669',
+    hint: '#D97706',
+    frontier: '#D97706',
+    path: '#8B5CF6',
+    solution: '#6D28D9',
+    firstVisited: '#A5F3FC',
+    lastVisited: '#C4B5FD',
+  },
+};
+
+export type AppTheme = typeof lightTheme;
+export type BoardColors = AppTheme['board'];
+export type ColorName = Exclude<keyof AppTheme['colors'], 'elevation'>;
+
+const darkTheme: AppTheme = {
+  ...MD3DarkTheme,
+  fonts: FONTS,
+  cardShadow: '0 1px 3px rgba(0, 0, 0, 0.25)',
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: '#A78BFA',
+    onPrimary: '#1E1B4B',
+    primaryContainer: '#4C1D95',
+    onPrimaryContainer: '#F3E8FF',
+    tertiaryContainer: '#78350F',
+    onTertiaryContainer: '#FEF3C7',
+    success: '#34D399',
+    successContainer: '#064E3B',
+    onSuccessContainer: '#A7F3D0',
+    error: '#F87171',
+    onError: '#450A0A',
+    errorContainer: '#7F1D1D',
+    onErrorContainer: '#FECACA',
+    background: '#0F172A',
+    onBackground: '#F1F5F9',
+    surface: '#1E293B',
+    onSurface: '#F1F5F9',
+    surfaceVariant: '#334155',
+    onSurfaceVariant: '#CBD5E1',
+    surfaceDisabled: '#1E293B',
+    onSurfaceDisabled: '#94A3B8',
+    outline: '#94A3B8',
+    outlineVariant: '#475569',
+    inverseSurface: '#F1F5F9',
+    inverseOnSurface: '#0F172A',
+    inversePrimary: '#6D28D9',
+    appBar: '#1E293B',
+    onAppBar: '#F1F5F9',
+    backdrop: 'rgba(2, 6, 23, 0.72)',
+  },
+  board: {
+    background: '#1E293B',
+    wall: '#94A3B8',
+    player: '#F87171',
+    playerRim: '#FFFFFF',
+    exit: '#34D399',
+    hint: '#FBBF24',
+    frontier: '#FBBF24',
+    path: '#A78BFA',
+    solution: '#FFFFFF',
+    firstVisited: '#0E7490',
+    lastVisited: '#6D28D9',
+  },
+};
+
+export const THEMES = { light: lightTheme, dark: darkTheme };
+
+export const useAppTheme = () => useTheme<AppTheme>();
