@@ -1,0 +1,114 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { Game } from '@game/types';
+import { RADIUS, SPACING } from '@styles/spacing';
+import { useAppTheme } from '@styles/themes';
+import { formatCount, formatDateTime, joinFacts } from '@text/format';
+import { formatMazeTitle, formatTimeAndSteps, SOURCE_LABELS } from '@text/labels';
+
+import { MazeThumbnail } from '../board/MazeThumbnail';
+import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { Card } from '../common/Card';
+import { Touchable } from '../common/Touchable';
+
+const DELETE_DISTANCE = 96;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+interface Props {
+  game: Game;
+  onOpen(game: Game): void;
+  onDelete(game: Game): void;
+}
+
+export const HistoryRow = memo(function HistoryRow({ game, onOpen, onDelete }: Props) {
+  const isCompleted = game.status === 'completed';
+  const title = formatMazeTitle(game.spec);
+  const figures = joinFacts(
+    formatTimeAndSteps(game.elapsedMs, game.steps),
+    formatCount(game.hintsUsed, 'hint')
+  );
+  const origin = joinFacts(formatDateTime(game.startedAt), SOURCE_LABELS[game.source]);
+
+  return (
+    <Swipeable
+      testID={`history-row-${game.id}`}
+      rightThreshold={DELETE_DISTANCE}
+      overshootRight={false}
+      renderRightActions={renderDeleteBackground}
+      containerStyle={styles.swipeable}
+      onSwipeableOpen={() => onDelete(game)}
+    >
+      <Card>
+        <Touchable
+          label={[title, isCompleted ? 'Completed' : 'Abandoned', figures, origin].join(', ')}
+          accessibilityHint="Opens the replay"
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          style={styles.content}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' && onDelete(game)
+          }
+          onPress={() => onOpen(game)}
+        >
+          <MazeThumbnail spec={game.spec} moves={game.moves} width={64} />
+          <View style={styles.text}>
+            <View style={styles.titleRow}>
+              <AppText variant="titleMedium" isDense>
+                {title}
+              </AppText>
+              {isCompleted ? (
+                <AppIcon name="check-circle" color="success" size={22} />
+              ) : (
+                <Badge isSmall label="Abandoned" />
+              )}
+            </View>
+            <AppText>{figures}</AppText>
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {origin}
+            </AppText>
+          </View>
+        </Touchable>
+      </Card>
+    </Swipeable>
+  );
+});
+
+const renderDeleteBackground = () => <DeleteBackground />;
+
+function DeleteBackground() {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.deleteBackground, { backgroundColor: colors.errorContainer }]}>
+      <AppIcon name="trash-can-outline" color="onErrorContainer" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  swipeable: { overflow: 'visible' },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  text: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
+  deleteBackground: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 36,
+    borderRadius: RADIUS.card,
+  },
+});

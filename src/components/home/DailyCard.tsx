@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+
+import { countStreakDays, getDailySpec } from '@game/daily';
+import { useToday } from '@hooks/useToday';
+import { useAppSelector } from '@state/hooks';
+import { formatCalendarDate, formatCount, formatTime, joinFacts } from '@text/format';
+import { formatMazeTitle } from '@text/labels';
+
+import { MazeCard } from './MazeCard';
+import { usePausedGame } from './usePausedGame';
+import { useGameLauncher } from '../launcher/useGameLauncher';
+
+export function DailyCard() {
+  const today = useToday();
+  const spec = useMemo(() => getDailySpec(today), [today]);
+  const dailyTimes = useAppSelector(state => state.records.dailyTimes);
+  const pausedGame = usePausedGame();
+  const { launchGame, reopenGame } = useGameLauncher();
+
+  const game = pausedGame?.dailyDate === today ? pausedGame : null;
+  const streakDays = countStreakDays(dailyTimes, today);
+
+  function getDetail(): string {
+    if (game) return joinFacts('In progress', formatTime(game.elapsedMs));
+    return today in dailyTimes
+      ? `Solved in ${formatTime(dailyTimes[today])}`
+      : formatMazeTitle(spec);
+  }
+
+  return (
+    <MazeCard
+      spec={spec}
+      moves={game?.moves}
+      category="Daily maze"
+      title={formatCalendarDate(today)}
+      detail={getDetail()}
+      badge={
+        streakDays > 0
+          ? { tone: 'accent', icon: 'fire', label: formatCount(streakDays, 'day') }
+          : undefined
+      }
+      onPress={() =>
+        game ? reopenGame(game) : launchGame({ spec, source: 'generated', dailyDate: today })
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { Game } from '@game/types';
+import { formatTimeAndSteps } from '@text/labels';
+
+import { AppText } from '../common/AppText';
+import { ModalCard } from '../common/ModalCard';
+import { PillButton } from '../common/PillButton';
+
+interface Props {
+  game: Game;
+  onResume(): void;
+  onRestart(): void;
+  onShare(): void;
+  onQuit(): void;
+}
+
+export function PauseMenu({ game, onResume, onRestart, onShare, onQuit }: Props) {
+  return (
+    <ModalCard onDismiss={onResume}>
+      <AppText role="heading" variant="headlineSmall" isCentered isDense>
+        Paused
+      </AppText>
+      <AppText color="onSurfaceVariant" isCentered isDense>
+        {formatTimeAndSteps(game.elapsedMs, game.steps)}
+      </AppText>
+      <PillButton label="Resume" icon="play" onPress={onResume} />
+      <PillButton label="Restart" icon="restart" kind="outlined" onPress={onRestart} />
+      <PillButton label="Share" icon="share-variant" kind="outlined" onPress={onShare} />
+      <PillButton label="Quit" icon="exit-to-app" kind="outlined" onPress={onQuit} />
+      <AppText color="onSurfaceVariant" isCentered isDense>
+        Quit keeps this game on Home.
+      </AppText>
+    </ModalCard>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BoardLayout, ScrollingDetails } from '@components/board/BoardLayout';
+import { SolverBoard } from '@components/board/SolverBoard';
+import { Screen } from '@components/common/Screen';
+import { createOptions, SegmentedControl } from '@components/common/SegmentedControl';
+import { CaptionCard } from '@components/playback/CaptionCard';
+import { PlaybackControls } from '@components/playback/PlaybackControls';
+import { ComparisonTable } from '@components/visualise/ComparisonTable';
+import { Legend } from '@components/visualise/Legend';
+import { RunCounters } from '@components/visualise/RunCounters';
+import { VisualiseAppBar } from '@components/visualise/VisualiseAppBar';
+import { useAlgorithmPlayback } from '@hooks/useAlgorithmPlayback';
+import { useMaze } from '@hooks/useMaze';
+import { useComparedRuns, useRunCompletion, useSolverRuns } from '@hooks/useSolverRuns';
+import { useWindowLayout } from '@hooks/useWindowLayout';
+import { type Solver, SOLVERS } from '@maze';
+import type { ScreenProps } from '@navigation/types';
+import { SOLVER_INFO } from '@text/algorithmInfo';
+import { SOLVER_LABELS } from '@text/labels';
+import { getSolverCaption } from '@text/solverCaptions';
+
+const SOLVER_OPTIONS = createOptions(SOLVER_LABELS);
+
+export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
+  const { spec } = props.route.params;
+  const { gap, isCompact } = useWindowLayout();
+  const [solver, setSolver] = useState<Solver>('dfs');
+  const maze = useMaze(spec);
+  const runs = useSolverRuns(maze);
+  const comparedRuns = useComparedRuns(spec.code, runs);
+  const run = runs[SOLVERS.indexOf(solver)];
+  const playback = useAlgorithmPlayback(run.visitedOrder.length);
+  const isFinished = useRunCompletion(run, playback.frameIndex);
+
+  function changeSolver(nextSolver: Solver): void {
+    playback.seekTo(0);
+    setSolver(nextSolver);
+  }
+
+  // A short screen has spare width beside the board, and no spare height below it.
+  const counters = (
+    <RunCounters run={run} frameIndex={playback.frameIndex} isVertical={isCompact} />
+  );
+
+  return (
+    <Screen appBar={<VisualiseAppBar {...props} />}>
+      <BoardLayout
+        header={
+          <SegmentedControl
+            label="Solver"
+            options={SOLVER_OPTIONS}
+            value={solver}
+            onChange={changeSolver}
+          />
+        }
+        board={
+          <View style={styles.boardRow}>
+            <SolverBoard maze={maze} run={run} frame={playback.frame} />
+            {isCompact && counters}
+          </View>
+        }
+        minDetailsHeight={isCompact ? 88 : 192}
+        details={
+          <View style={{ flex: 1, gap }}>
+            {!isCompact && counters}
+            <ScrollingDetails>
+              <ComparisonTable runs={comparedRuns} highlightedSolver={solver} />
+              <CaptionCard {...getSolverCaption(maze, run, playback.frameIndex)}>
+                {!isFinished && <Legend hasHeading={solver === 'righthand'} />}
+              </CaptionCard>
+            </ScrollingDetails>
+          </View>
+        }
+        controls={<PlaybackControls playback={playback} algorithms={[SOLVER_INFO[solver]]} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ boardRow: { flex: 1, flexDirection: 'row' } });
