@@ -1,0 +1,10 @@
+require('core-js/es/promise/with-resolvers');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+// The app and node_modules are outside this project root.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
