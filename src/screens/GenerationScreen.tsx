@@ -46,12 +46,11 @@ export function GenerationScreen({ navigation, route }: ScreenProps<'Generation'
         board={
           <GenerationBoard algorithm={algorithm} generation={generation} frame={playback.frame} />
         }
-        minDetailsHeight={isCompact ? 84 : 140}
+        minDetailsHeight={isCompact ? 108 : 140}
         details={
           <ScrollingDetails>
-            {isCompact && buttons}
             <CaptionCard {...getGenerationCaption(algorithm, generation, playback.frameIndex)} />
-            {!isCompact && buttons}
+            {buttons}
           </ScrollingDetails>
         }
         controls={<PlaybackControls playback={playback} algorithms={[GENERATOR_INFO[algorithm]]} />}

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppBar } from '@components/common/AppBar';
 import { ConfirmDialog } from '@components/common/ConfirmDialog';
@@ -32,6 +33,7 @@ const EMPTY_TEXTS: Record<Filter, { title: string; message: string }> = {
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
   const games = useAppSelector(state => state.history.games);
   const [filter, setFilter] = useState<Filter>('all');
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -84,7 +86,13 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           )}
           initialNumToRender={8}
           windowSize={5}
-          contentContainerStyle={[contentColumnStyle, styles.list]}
+          // The list runs on under the home indicator, and its last row scrolls clear of Undo.
+          style={{ marginBottom: -insets.bottom }}
+          contentContainerStyle={[
+            contentColumnStyle,
+            styles.list,
+            { paddingBottom: insets.bottom + 76 },
+          ]}
         />
       ) : (
         <EmptyState {...EMPTY_TEXTS[hasGames ? filter : 'all']}>
@@ -108,6 +116,5 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
 
 const styles = StyleSheet.create({
   filters: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  // The bottom padding lets the last row scroll clear of the Undo toast.
-  list: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: 76 },
+  list: { gap: SPACING.md, paddingTop: SPACING.xs },
 });

@@ -7,10 +7,12 @@ import { ScrollContent } from '@components/common/ScrollContent';
 import { DailyCard } from '@components/home/DailyCard';
 import { Masthead } from '@components/home/Masthead';
 import { ResumeCard } from '@components/home/ResumeCard';
+import { useWindowLayout } from '@hooks/useWindowLayout';
 import type { ScreenProps } from '@navigation/types';
 import { SPACING } from '@styles/spacing';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const { isCompact } = useWindowLayout();
   return (
     <Screen
       footer={
@@ -51,11 +53,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         </View>
         <ResumeCard />
         <DailyCard />
+        {!isCompact && <View style={styles.spacer} />}
       </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  spacer: { flexGrow: 0.5 },
   actions: { position: 'absolute', top: SPACING.xs, right: 6, flexDirection: 'row' },
 });

@@ -76,7 +76,7 @@ export function HowToPlayScreen({ navigation }: ScreenProps<'HowToPlay'>) {
         <GestureDetector gesture={swipeGesture} touchAction="pan-y">
           <Card collapsable={false} style={styles.card}>
             <MazeIllustration {...illustration} width={isCompact ? 168 : 240} />
-            <AppText role="heading" variant="headlineMedium" isCentered isDense>
+            <AppText role="heading" variant="headlineMedium" isCentered scaleLimit="dense">
               {title}
             </AppText>
             <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>

@@ -90,7 +90,7 @@ export function NewMazeScreen({ navigation }: ScreenProps<'NewMaze'>) {
           </View>
         </View>
         <Card style={styles.sizeCard}>
-          <AppText variant="labelSmall" color="primary" isDense>
+          <AppText variant="labelSmall" color="primary" scaleLimit="dense">
             Size
           </AppText>
           <SizeStepper size={size} onChange={setSize} />

@@ -52,7 +52,7 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
           </View>
         }
         extraBoardHeight={TILE_TEXT_HEIGHT}
-        minDetailsHeight={isCompact ? 40 : 82}
+        minDetailsHeight={isCompact ? 52 : 82}
         details={
           <ScrollingDetails>
             <CaptionCard {...getRaceCaption(runs, frameIndex === frameCount)} />

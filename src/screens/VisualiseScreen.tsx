@@ -17,6 +17,7 @@ import { useComparedRuns, useRunCompletion, useSolverRuns } from '@hooks/useSolv
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import { type Solver, SOLVERS } from '@maze';
 import type { ScreenProps } from '@navigation/types';
+import { SPACING } from '@styles/spacing';
 import { SOLVER_INFO } from '@text/algorithmInfo';
 import { SOLVER_LABELS } from '@text/labels';
 import { getSolverCaption } from '@text/solverCaptions';
@@ -25,7 +26,7 @@ const SOLVER_OPTIONS = createOptions(SOLVER_LABELS);
 
 export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
   const { spec } = props.route.params;
-  const { gap, isCompact } = useWindowLayout();
+  const { isCompact } = useWindowLayout();
   const [solver, setSolver] = useState<Solver>('dfs');
   const maze = useMaze(spec);
   const runs = useSolverRuns(maze);
@@ -61,9 +62,9 @@ export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
             {isCompact && counters}
           </View>
         }
-        minDetailsHeight={isCompact ? 88 : 192}
+        minDetailsHeight={isCompact ? 92 : 200}
         details={
-          <View style={{ flex: 1, gap }}>
+          <View style={styles.details}>
             {!isCompact && counters}
             <ScrollingDetails>
               <ComparisonTable runs={comparedRuns} highlightedSolver={solver} />
@@ -79,4 +80,7 @@ export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
   );
 }
 
-const styles = StyleSheet.create({ boardRow: { flex: 1, flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  boardRow: { flex: 1, flexDirection: 'row' },
+  details: { flex: 1, gap: SPACING.sm },
+});

@@ -28,7 +28,7 @@ const lightTheme = {
     surfaceVariant: '#F1F5F9',
     onSurfaceVariant: '#475569',
     surfaceDisabled: '#E2E8F0',
-    onSurfaceDisabled: '#64748B',
+    onSurfaceDisabled: '#566579',
     outline: '#94A3B8',
     outlineVariant: '#CBD5E1',
     inverseSurface: '#1E293B',

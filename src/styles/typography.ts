@@ -2,8 +2,15 @@ import { configureFonts } from 'react-native-paper';
 
 import { FONT_FAMILIES } from './fonts';
 
-/** The largest font scale for text in a bar or row that shares the screen with a board. */
-export const DENSE_FONT_SCALE = 1.3;
+/** The largest system font scale for text that cannot simply grow and scroll. */
+export const FONT_SCALE_LIMITS = {
+  /** A figure or label in a space of fixed width. */
+  fixed: 1.15,
+  /** A heading, a bar, or text that shares the screen with a board. */
+  dense: 1.3,
+  /** A button or a list row. */
+  row: 1.6,
+} as const;
 
 // Each weight is a family of its own. On Android any other fontWeight selects the system font.
 const createFont = (

@@ -62,7 +62,7 @@ export function getGenerationCaption(
   if (frame === steps.length) {
     return {
       title: `${ALGORITHM_LABELS[algorithm]} has finished.`,
-      detail: `${roomCount} rooms, with exactly one route between any two.`,
+      detail: `${roomCount} rooms, with one route between any two.`,
     };
   }
   const appliedSteps = steps.slice(0, frame);

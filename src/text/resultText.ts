@@ -33,7 +33,7 @@ export function formatChallengeOutcome({ kind, differenceMs }: ChallengeOutcome)
     case 'tie':
       return "It's a tie with your friend";
     case 'hintsUsed':
-      return "Your friend won: a game with hints can't win";
+      return 'Your friend won, as you used hints';
   }
 }
 

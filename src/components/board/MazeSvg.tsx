@@ -7,8 +7,9 @@ import type { Maze } from '@maze';
 import { BOARD_METRICS as METRICS } from '@styles/board';
 import { useAppTheme } from '@styles/themes';
 
-/** Keeps the walls of a thumbnail visible, in points. */
-const MIN_WALL_WIDTH = 0.7;
+/** These keep the lines of a thumbnail visible, in points. */
+const MIN_WALL_WIDTH = 0.6;
+const MIN_PATH_WIDTH = 1.8;
 
 interface Props {
   maze: Maze;
@@ -49,7 +50,7 @@ export const MazeSvg = memo(function MazeSvg(props: Props) {
             <Path
               d={createLinePath(size, route.path)}
               stroke={colors.path}
-              strokeWidth={METRICS.pathWidth}
+              strokeWidth={Math.max(METRICS.pathWidth, (MIN_PATH_WIDTH * size) / width)}
             />
           </>
         )}

@@ -38,7 +38,13 @@ export function AppBar({ title, badge, hasBackButton = true, children }: Props) 
           <AppBarAction label="Back" icon="arrow-left" onPress={() => navigation.goBack()} />
         )}
         <View style={[styles.titleArea, !hasBackButton && styles.leadingTitle]}>
-          <AppText role="heading" variant="titleLarge" color="onAppBar" isDense>
+          <AppText
+            role="heading"
+            variant="titleLarge"
+            color="onAppBar"
+            scaleLimit="dense"
+            style={styles.title}
+          >
             {title}
           </AppText>
           {badge}
@@ -65,5 +71,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
+  title: { flexShrink: 1 },
   leadingTitle: { paddingLeft: 10 },
 });

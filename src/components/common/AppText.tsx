@@ -3,7 +3,7 @@ import { type MD3TypescaleKey, Text } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '@styles/fonts';
 import { type ColorName, useAppTheme } from '@styles/themes';
-import { DENSE_FONT_SCALE } from '@styles/typography';
+import { FONT_SCALE_LIMITS } from '@styles/typography';
 
 interface Props extends TextProps {
   children: React.ReactNode;
@@ -11,8 +11,8 @@ interface Props extends TextProps {
   color?: ColorName;
   isCentered?: boolean;
   isMonospace?: boolean;
-  /** Limits the system's font scale, for text that shares a fixed space with a board. */
-  isDense?: boolean;
+  /** Limits the system's font scale. Without it the text follows the system fully. */
+  scaleLimit?: keyof typeof FONT_SCALE_LIMITS;
 }
 
 export function AppText({
@@ -20,7 +20,7 @@ export function AppText({
   color = 'onSurface',
   isCentered,
   isMonospace,
-  isDense,
+  scaleLimit,
   style,
   ...textProps
 }: Props) {
@@ -28,7 +28,7 @@ export function AppText({
   return (
     <Text
       variant={variant}
-      maxFontSizeMultiplier={isDense ? DENSE_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={scaleLimit && FONT_SCALE_LIMITS[scaleLimit]}
       style={[
         styles.text,
         { color: colors[color] },

@@ -27,7 +27,7 @@ export function Badge({ label, icon, tone = 'neutral', isSmall }: BadgeProps) {
       style={[styles.badge, isSmall && styles.small, { backgroundColor: colors[containerColor] }]}
     >
       {icon && <AppIcon name={icon} color={contentColor} size={isSmall ? 14 : 16} />}
-      <AppText variant="labelMedium" color={contentColor} isDense style={styles.label}>
+      <AppText variant="labelMedium" color={contentColor} scaleLimit="dense" style={styles.label}>
         {label}
       </AppText>
     </View>

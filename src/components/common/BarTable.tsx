@@ -33,7 +33,7 @@ export function BarTable({ title, columnLabels = [], rows }: Props) {
           role="heading"
           variant="labelSmall"
           color="onSurfaceVariant"
-          isDense
+          scaleLimit="dense"
           style={styles.title}
         >
           {title}
@@ -44,7 +44,7 @@ export function BarTable({ title, columnLabels = [], rows }: Props) {
             aria-hidden
             variant="labelSmall"
             color="onSurfaceVariant"
-            isDense
+            scaleLimit="dense"
             style={styles.value}
           >
             {label}
@@ -55,7 +55,7 @@ export function BarTable({ title, columnLabels = [], rows }: Props) {
         <View key={row.label} accessible aria-label={describeRow(row)} style={styles.row}>
           <AppText
             variant={row.isHighlighted ? 'titleSmall' : 'bodyMedium'}
-            isDense
+            scaleLimit="dense"
             style={styles.label}
           >
             {row.label}
@@ -72,7 +72,7 @@ export function BarTable({ title, columnLabels = [], rows }: Props) {
             />
           </View>
           {row.values.map((value, index) => (
-            <AppText key={index} isDense style={styles.value}>
+            <AppText key={index} scaleLimit="dense" style={styles.value}>
               {value}
             </AppText>
           ))}
@@ -83,11 +83,11 @@ export function BarTable({ title, columnLabels = [], rows }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingHorizontal: 14, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 20 },
+  card: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 21 },
   title: { flex: 1 },
   label: { width: 100 },
-  value: { minWidth: 48, textAlign: 'right' },
+  value: { minWidth: 48, paddingLeft: SPACING.sm, textAlign: 'right' },
   track: { flex: 1, borderRadius: RADIUS.pill },
   bar: { height: 6, borderRadius: RADIUS.pill },
 });

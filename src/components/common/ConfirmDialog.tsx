@@ -25,7 +25,7 @@ export function ConfirmDialog(props: Props) {
         />
       }
     >
-      <AppText role="heading" variant="headlineSmall" isDense>
+      <AppText role="heading" variant="headlineSmall" scaleLimit="dense">
         {title}
       </AppText>
       <AppText variant="bodyLarge" color="onSurfaceVariant">

@@ -21,10 +21,10 @@ export function EmptyState({ title, message, children }: Props) {
         <View style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
           <MazeIllustration width={isCompact ? 88 : 120} wallColor={colors.primary} />
         </View>
-        <AppText role="heading" variant="headlineSmall" isCentered isDense>
+        <AppText role="heading" variant="headlineSmall" isCentered scaleLimit="dense">
           {title}
         </AppText>
-        <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
+        <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered style={styles.message}>
           {message}
         </AppText>
         <View style={styles.actions}>{children}</View>
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     paddingBottom: 40,
   },
   tile: { marginBottom: SPACING.sm, padding: 14, borderRadius: 28 },
+  message: { maxWidth: 256 },
   actions: { minWidth: 216, marginTop: SPACING.md },
 });

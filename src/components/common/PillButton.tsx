@@ -4,6 +4,7 @@ import { Button } from 'react-native-paper';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import { RADIUS } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
+import { FONT_SCALE_LIMITS } from '@styles/typography';
 
 import { AppIcon, type IconName } from './AppIcon';
 import { type ButtonKind, getButtonColors } from './buttonColors';
@@ -32,7 +33,7 @@ export function PillButton(props: PillButtonProps) {
       disabled={isDisabled}
       icon={icon && (() => <AppIcon name={icon} color={contentColor} size={22} />)}
       textColor={theme.colors[contentColor]}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS.row}
       style={[styles.button, containerStyle, style]}
       contentStyle={{ minHeight: height - 2 * containerStyle.borderWidth }}
       labelStyle={[styles.label, { color: theme.colors[contentColor] }, icon && styles.iconLabel]}

@@ -31,6 +31,7 @@ export function RoundButton(props: Props) {
       hitSlop={0}
       style={[
         containerStyle,
+        isDisabled && { opacity: 0.45 },
         { width: diameter, height: diameter, borderRadius: diameter / 2, margin: 0 },
       ]}
       onPress={onPress}

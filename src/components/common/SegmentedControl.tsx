@@ -47,7 +47,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             <AppText
               variant="titleSmall"
               color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
-              isDense
+              scaleLimit="dense"
               numberOfLines={1}
             >
               {option.label}

@@ -18,10 +18,10 @@ export const Stat = memo(function Stat({
   const { isCompact } = useWindowLayout();
   return (
     <View accessible aria-label={`${label} ${value}`} style={styles.stat}>
-      <AppText variant="headlineSmall" isDense style={isCompact && styles.compactValue}>
+      <AppText variant="headlineSmall" scaleLimit="dense" style={isCompact && styles.compactValue}>
         {value}
       </AppText>
-      <AppText variant="labelSmall" color="onSurfaceVariant" maxFontSizeMultiplier={1.15}>
+      <AppText variant="labelSmall" color="onSurfaceVariant" scaleLimit="fixed">
         {label}
       </AppText>
     </View>

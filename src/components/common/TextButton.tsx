@@ -19,7 +19,7 @@ export function TextButton({ label, icon, color = 'primary', onPress }: Props) {
   return (
     <Touchable label={label} style={styles.button} onPress={onPress}>
       {icon && <AppIcon name={icon} color={color} size={20} />}
-      <AppText variant="titleSmall" color={color} isDense>
+      <AppText variant="titleSmall" color={color} scaleLimit="dense">
         {label}
       </AppText>
     </Touchable>

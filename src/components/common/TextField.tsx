@@ -5,7 +5,7 @@ import { useAnnouncement } from '@hooks/useScreenReader';
 import { FONT_FAMILIES } from '@styles/fonts';
 import { RADIUS, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
-import { DENSE_FONT_SCALE } from '@styles/typography';
+import { FONT_SCALE_LIMITS } from '@styles/typography';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -48,7 +48,7 @@ export function TextField(props: Props) {
           spellCheck={false}
           returnKeyType="done"
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={DENSE_FONT_SCALE}
+          maxFontSizeMultiplier={FONT_SCALE_LIMITS.dense}
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.primary}
           style={[styles.input, { color: colors.onSurface }, isMonospace && styles.monospace]}

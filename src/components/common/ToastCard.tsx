@@ -16,10 +16,18 @@ interface Props {
 
 export function ToastCard({ message, isVisible, onUndo }: Props) {
   const { colors } = useAppTheme();
+  // Without a button, the toast lets touches through to the board and the arrow pad.
+  const pointerEvents = isVisible && onUndo ? 'auto' : 'none';
   return (
-    <View aria-hidden={!isVisible} style={[contentColumnStyle, !isVisible && styles.hidden]}>
+    <View aria-hidden={!isVisible} style={[contentColumnStyle, { pointerEvents }]}>
       <View style={[styles.card, { backgroundColor: colors.inverseSurface }]}>
-        <AppText role="alert" variant="bodyLarge" color="inverseOnSurface" style={styles.message}>
+        <AppText
+          role="alert"
+          variant="bodyLarge"
+          color="inverseOnSurface"
+          scaleLimit="dense"
+          style={styles.message}
+        >
           {message}
         </AppText>
         {onUndo && <TextButton label="Undo" color="inversePrimary" onPress={onUndo} />}
@@ -29,7 +37,6 @@ export function ToastCard({ message, isVisible, onUndo }: Props) {
 }
 
 const styles = StyleSheet.create({
-  hidden: { pointerEvents: 'none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

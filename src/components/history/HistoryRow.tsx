@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { Game } from '@game/types';
+import { useWindowLayout } from '@hooks/useWindowLayout';
 import { RADIUS, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
 import { formatCount, formatDateTime, joinFacts } from '@text/format';
@@ -25,6 +26,7 @@ interface Props {
 }
 
 export const HistoryRow = memo(function HistoryRow({ game, onOpen, onDelete }: Props) {
+  const { isCompact } = useWindowLayout();
   const isCompleted = game.status === 'completed';
   const title = formatMazeTitle(game.spec);
   const figures = joinFacts(
@@ -47,16 +49,16 @@ export const HistoryRow = memo(function HistoryRow({ game, onOpen, onDelete }: P
           label={[title, isCompleted ? 'Completed' : 'Abandoned', figures, origin].join(', ')}
           accessibilityHint="Opens the replay"
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          style={styles.content}
+          style={[styles.content, isCompact && styles.compactContent]}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'delete' && onDelete(game)
           }
           onPress={() => onOpen(game)}
         >
-          <MazeThumbnail spec={game.spec} moves={game.moves} width={64} />
+          <MazeThumbnail spec={game.spec} moves={game.moves} width={isCompact ? 56 : 64} />
           <View style={styles.text}>
             <View style={styles.titleRow}>
-              <AppText variant="titleMedium" isDense>
+              <AppText variant="titleMedium" scaleLimit="row">
                 {title}
               </AppText>
               {isCompleted ? (
@@ -65,8 +67,8 @@ export const HistoryRow = memo(function HistoryRow({ game, onOpen, onDelete }: P
                 <Badge isSmall label="Abandoned" />
               )}
             </View>
-            <AppText>{figures}</AppText>
-            <AppText variant="bodySmall" color="onSurfaceVariant">
+            <AppText scaleLimit="row">{figures}</AppText>
+            <AppText variant="bodySmall" color="onSurfaceVariant" scaleLimit="row">
               {origin}
             </AppText>
           </View>
@@ -96,6 +98,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.card,
   },
+  compactContent: { gap: SPACING.sm, padding: SPACING.sm },
   text: { flex: 1 },
   titleRow: {
     flexDirection: 'row',

@@ -20,12 +20,12 @@ export function Masthead() {
       <AppText
         role="heading"
         variant={isCompact ? 'headlineMedium' : 'displaySmall'}
-        isDense
+        scaleLimit="dense"
         style={styles.name}
       >
         Mazeline
       </AppText>
-      <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered isDense>
+      <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered scaleLimit="dense">
         Play a maze. Watch it solved.
       </AppText>
     </View>

@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowLayout } from '@hooks/useWindowLayout';
@@ -13,7 +12,7 @@ import { Badge, type BadgeProps } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Touchable } from '../common/Touchable';
 
-type Props = PropsWithChildren<{
+interface Props {
   spec: MazeSpec;
   moves?: string;
   category: string;
@@ -22,7 +21,7 @@ type Props = PropsWithChildren<{
   /** Takes the place of the play symbol. */
   badge?: BadgeProps;
   onPress(): void;
-}>;
+}
 
 /** A card on Home that opens a game. */
 export function MazeCard({ spec, moves, category, title, detail, badge, onPress }: Props) {
@@ -40,13 +39,17 @@ export function MazeCard({ spec, moves, category, title, detail, badge, onPress 
         <MazeThumbnail spec={spec} moves={moves} width={isCompact ? 58 : 72} />
         <View style={styles.text}>
           <View style={styles.categoryRow}>
-            <AppText variant="labelSmall" color="primary" isDense>
+            <AppText variant="labelSmall" color="primary" scaleLimit="dense">
               {category}
             </AppText>
             {badge && isCompact && <Badge {...badge} isSmall />}
           </View>
-          <AppText variant="titleMedium">{title}</AppText>
-          <AppText color="onSurfaceVariant">{detail}</AppText>
+          <AppText variant="titleMedium" scaleLimit="row">
+            {title}
+          </AppText>
+          <AppText color="onSurfaceVariant" scaleLimit="row">
+            {detail}
+          </AppText>
         </View>
         {badge && !isCompact && <Badge {...badge} />}
         {!badge && (

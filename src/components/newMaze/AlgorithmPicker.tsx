@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '@hooks/useWindowLayout';
 import { type Algorithm, ALGORITHMS, type MazeParameters, MIN_SIZE } from '@maze';
 import { RADIUS, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
@@ -32,6 +33,7 @@ interface Props {
 
 export function AlgorithmPicker({ value, isList, onChange }: Props) {
   const { colors } = useAppTheme();
+  const { isCompact } = useWindowLayout();
   const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
 
   return (
@@ -50,19 +52,19 @@ export function AlgorithmPicker({ value, isList, onChange }: Props) {
               style={[styles.content, isSelected && selectedStyle]}
               onPress={() => onChange(algorithm)}
             >
-              <MazeThumbnail spec={spec} width={44} />
+              <MazeThumbnail spec={spec} width={isCompact ? 36 : 44} />
               <View style={styles.text}>
                 <AppText
                   variant="titleMedium"
                   color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
-                  isDense
+                  scaleLimit="fixed"
                 >
                   {ALGORITHM_LABELS[algorithm]}
                 </AppText>
                 <AppText
                   variant="bodySmall"
                   color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
-                  isDense
+                  scaleLimit="dense"
                 >
                   {DESCRIPTIONS[algorithm]}
                 </AppText>

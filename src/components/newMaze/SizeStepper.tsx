@@ -26,7 +26,7 @@ export function SizeStepper({ size, onChange }: { size: number; onChange(size: n
         isDisabled={size <= MIN_SIZE}
         onPress={() => changeSize(size - SIZE_STEP)}
       />
-      <AppText variant="headlineSmall" isCentered maxFontSizeMultiplier={1.15} style={styles.value}>
+      <AppText variant="headlineSmall" isCentered scaleLimit="fixed" style={styles.value}>
         {formatSize(size)}
       </AppText>
       <RoundButton

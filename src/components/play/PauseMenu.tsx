@@ -16,17 +16,17 @@ interface Props {
 export function PauseMenu({ game, onResume, onRestart, onShare, onQuit }: Props) {
   return (
     <ModalCard onDismiss={onResume}>
-      <AppText role="heading" variant="headlineSmall" isCentered isDense>
+      <AppText role="heading" variant="headlineSmall" isCentered scaleLimit="dense">
         Paused
       </AppText>
-      <AppText color="onSurfaceVariant" isCentered isDense>
+      <AppText color="onSurfaceVariant" isCentered scaleLimit="dense">
         {formatTimeAndSteps(game.elapsedMs, game.steps)}
       </AppText>
       <PillButton label="Resume" icon="play" onPress={onResume} />
       <PillButton label="Restart" icon="restart" kind="outlined" onPress={onRestart} />
       <PillButton label="Share" icon="share-variant" kind="outlined" onPress={onShare} />
       <PillButton label="Quit" icon="exit-to-app" kind="outlined" onPress={onQuit} />
-      <AppText color="onSurfaceVariant" isCentered isDense>
+      <AppText color="onSurfaceVariant" isCentered scaleLimit="dense">
         Quit keeps this game on Home.
       </AppText>
     </ModalCard>

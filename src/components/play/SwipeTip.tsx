@@ -16,7 +16,7 @@ export const SwipeTip = memo(function SwipeTip() {
   return (
     <View style={styles.tip}>
       {!isCompact && <AppIcon name="gesture-swipe-horizontal" color="outline" size={32} />}
-      <AppText color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.15}>
+      <AppText color="onSurfaceVariant" isCentered scaleLimit="fixed">
         {isAutoMoveOnSwipe
           ? 'Swipe to run to the next fork.'
           : 'Swipe anywhere. Hold to keep moving.'}

@@ -24,7 +24,7 @@ export function AlgorithmInfoSheet({ algorithms, onClose }: Props) {
     >
       {algorithms.map(({ name, idea, pseudocode, guarantee, isLimitation }, index) => (
         <View key={name} style={[styles.section, index > 0 && styles.laterSection]}>
-          <AppText role="heading" variant="headlineSmall" isDense>
+          <AppText role="heading" variant="headlineSmall" scaleLimit="dense">
             {name}
           </AppText>
           <AppText variant="bodyLarge" color="onSurfaceVariant">

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useWindowLayout } from '@hooks/useWindowLayout';
 import { SPACING } from '@styles/spacing';
 import type { Caption } from '@text/solverCaptions';
 
@@ -8,12 +9,17 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
 export function CaptionCard({ title, detail, children }: PropsWithChildren<Caption>) {
+  const { isCompact } = useWindowLayout();
   return (
     <Card style={styles.card}>
-      <AppText variant="titleSmall" isDense>
+      <AppText variant={isCompact ? 'labelMedium' : 'titleSmall'} scaleLimit="dense">
         {title}
       </AppText>
-      <AppText color="onSurfaceVariant" isDense>
+      <AppText
+        variant={isCompact ? 'bodySmall' : 'bodyMedium'}
+        color="onSurfaceVariant"
+        scaleLimit="dense"
+      >
         {detail}
       </AppText>
       {children}
@@ -21,4 +27,4 @@ export function CaptionCard({ title, detail, children }: PropsWithChildren<Capti
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: 14, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({ card: { paddingHorizontal: 14, paddingVertical: SPACING.sm } });

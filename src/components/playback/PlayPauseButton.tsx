@@ -14,7 +14,7 @@ export function PlayPauseButton({
       label={isPlaying ? 'Pause' : 'Play'}
       icon={isPlaying ? 'pause' : 'play'}
       kind="filled"
-      diameter={isCompact ? 48 : 62}
+      diameter={isCompact ? 48 : 58}
       onPress={togglePlaying}
     />
   );

@@ -29,5 +29,10 @@ export function Scrubber({ playback: { frameIndex, frameCount, seekTo } }: { pla
 
 const styles = StyleSheet.create({
   // The margin keeps the thumb out of the system's back gesture at the screen edges.
-  slider: { height: MIN_TOUCH_SIZE, marginHorizontal: SPACING.sm, marginVertical: -SPACING.xs },
+  slider: {
+    height: MIN_TOUCH_SIZE,
+    marginHorizontal: SPACING.sm,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
 });

@@ -40,7 +40,7 @@ export function ReplayPlayer({ game, maze, cells, footer }: Props) {
       minDetailsHeight={120}
       details={
         <View style={styles.details}>
-          <AppText color="onSurfaceVariant" isCentered isDense>
+          <AppText color="onSurfaceVariant" isCentered scaleLimit="dense">
             Move {playback.frameIndex} of {game.steps}
           </AppText>
           <Scrubber playback={playback} />
@@ -66,7 +66,7 @@ function ReplayHeader({ game }: { game: Game }) {
   return (
     <View>
       <View style={styles.titleRow}>
-        <AppText variant="titleMedium" isDense>
+        <AppText variant="titleMedium" scaleLimit="dense">
           {formatMazeTitle(game.spec)}
         </AppText>
         {game.status === 'completed' ? (
@@ -75,7 +75,7 @@ function ReplayHeader({ game }: { game: Game }) {
           <Badge label="Abandoned" />
         )}
       </View>
-      <AppText color="onSurfaceVariant" isDense>
+      <AppText color="onSurfaceVariant" scaleLimit="dense">
         {joinFacts(
           formatDateTime(game.startedAt),
           formatTime(game.elapsedMs),

@@ -41,10 +41,21 @@ export function ResultHeadline({ game, previousBest }: Props) {
 
   return (
     <View style={styles.headline}>
-      <AppText role="heading" variant="labelSmall" color="onSurfaceVariant" isCentered>
+      <AppText
+        role="heading"
+        variant="labelSmall"
+        color="onSurfaceVariant"
+        isCentered
+        scaleLimit="dense"
+      >
         {joinFacts('Maze solved', formatMazeTitle(game.spec))}
       </AppText>
-      <AppText variant="displayLarge" color="primary" aria-label={`Time ${time}`} isDense>
+      <AppText
+        variant="displayLarge"
+        color="primary"
+        aria-label={`Time ${time}`}
+        scaleLimit="dense"
+      >
         {time}
       </AppText>
       <View style={styles.badges}>

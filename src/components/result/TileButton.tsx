@@ -22,7 +22,7 @@ export function TileButton({
   return (
     <Touchable label={label} style={[styles.button, containerStyle]} onPress={onPress}>
       <AppIcon name={icon} color={contentColor} size={20} />
-      <AppText variant="labelMedium" color={contentColor} isDense>
+      <AppText variant="labelMedium" color={contentColor} scaleLimit="dense">
         {label}
       </AppText>
     </Touchable>

@@ -21,7 +21,7 @@ export function DialogRow({ icon, title, value, children }: Props) {
           onDismiss={closeDialog}
           footer={<PillButton label="Done" isSmall onPress={closeDialog} />}
         >
-          <AppText role="heading" variant="headlineSmall" isDense>
+          <AppText role="heading" variant="headlineSmall" scaleLimit="dense">
             {title}
           </AppText>
           {children}

@@ -37,7 +37,7 @@ export function LinkRow({ value, ...rowProps }: RowProps & { value?: string; onP
     <Row {...rowProps} label={value ? `${rowProps.title}, ${value}` : rowProps.title}>
       <View style={styles.value}>
         {value && (
-          <AppText variant="bodyLarge" color="onSurfaceVariant" isDense>
+          <AppText variant="bodyLarge" color="onSurfaceVariant" scaleLimit="dense">
             {value}
           </AppText>
         )}
@@ -58,11 +58,11 @@ function Row({
     <Touchable accessibilityHint={description} style={styles.row} {...touchableProps}>
       <AppIcon name={icon} />
       <View style={styles.text}>
-        <AppText variant="bodyLarge" maxFontSizeMultiplier={1.6}>
+        <AppText variant="bodyLarge" scaleLimit="row">
           {title}
         </AppText>
         {description && (
-          <AppText variant="bodySmall" color="onSurfaceVariant">
+          <AppText variant="bodySmall" color="onSurfaceVariant" scaleLimit="row">
             {description}
           </AppText>
         )}

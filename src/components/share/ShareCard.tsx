@@ -59,7 +59,7 @@ export function ShareCard({ spec, best }: { spec: MazeSpec; best: BestRecord | n
           color="onPrimaryContainer"
           isMonospace
           isCentered
-          maxFontSizeMultiplier={1.15}
+          scaleLimit="fixed"
         >
           {spec.code}
         </AppText>

@@ -36,7 +36,7 @@ function LegendItem({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
     <View style={styles.item}>
       {children}
-      <AppText variant="bodySmall" color="onSurfaceVariant" isDense>
+      <AppText variant="bodySmall" color="onSurfaceVariant" scaleLimit="dense">
         {label}
       </AppText>
     </View>

@@ -39,7 +39,7 @@ export function RaceTile({ maze, run, rank, frame, frameIndex }: Props) {
       style={[styles.tile, isCompact && styles.compactTile]}
     >
       <View style={styles.header}>
-        <AppText variant={isCompact ? 'labelMedium' : 'titleMedium'} maxFontSizeMultiplier={1.1}>
+        <AppText variant={isCompact ? 'labelMedium' : 'titleMedium'} scaleLimit="fixed">
           {name}
         </AppText>
         {isFinished && (
@@ -57,7 +57,7 @@ export function RaceTile({ maze, run, rank, frame, frameIndex }: Props) {
         color="onSurfaceVariant"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={isCompact ? 1 : 1.15}
+        scaleLimit="fixed"
       >
         {progress}
       </AppText>
