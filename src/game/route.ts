@@ -16,7 +16,7 @@ export interface Route {
  */
 export function createRouteTracker(maze: Maze): (moves: string) => Route | null {
   const path = [getCellIndex(maze.size, maze.start)];
-  const backtrackedCells = new Set<number>();
+  const backtrackedCells: number[] = [];
   let tracedMoveCount = 0;
 
   return moves => {
@@ -27,14 +27,15 @@ export function createRouteTracker(maze: Maze): (moves: string) => Route | null 
     for (let index = 1; index < cells.length; index++) {
       if (cells[index] === path[path.length - 2]) {
         path.pop();
-        backtrackedCells.add(cells[index - 1]);
+        backtrackedCells.push(cells[index - 1]);
       } else {
         path.push(cells[index]);
-        backtrackedCells.delete(cells[index]);
+        const backtrackedIndex = backtrackedCells.lastIndexOf(cells[index]);
+        if (backtrackedIndex !== -1) backtrackedCells.splice(backtrackedIndex, 1);
       }
     }
     tracedMoveCount = moves.length;
-    return { path: path.slice(), backtrackedCells: Array.from(backtrackedCells) };
+    return { path: path.slice(), backtrackedCells: backtrackedCells.slice() };
   };
 }
 

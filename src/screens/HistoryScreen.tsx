@@ -14,7 +14,8 @@ import { HistoryRow } from '@components/history/HistoryRow';
 import type { Game } from '@game/types';
 import type { ScreenProps } from '@navigation/types';
 import { useAppDispatch, useAppSelector } from '@state/hooks';
-import { clearHistory, deleteGame } from '@state/slices/historySlice';
+import { deleteGame } from '@state/slices/historySlice';
+import { clearHistory } from '@state/thunks/storageThunks';
 import { SPACING } from '@styles/spacing';
 import { formatCount } from '@text/format';
 

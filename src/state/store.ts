@@ -1,29 +1,21 @@
-import {
-  configureStore,
-  createListenerMiddleware,
-  type ThunkAction,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { Services } from '@services/types';
 
 import { createPersistence, type Persistence } from './persistence/createPersistence';
 import { rootReducer, type RootState } from './rootReducer';
-import { clearHistory } from './slices/historySlice';
 
 interface ThunkContext {
   services: Services;
-  saveChanges: Persistence['saveChanges'];
+  /** A function, because the persistence is created after the store that it observes. */
+  getPersistence(): Persistence;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
 
-const STORED_SLICES = ['game', 'history', 'records', 'settings'] as const;
-
 /** Creates the Redux store and loads the stored data into it. Never rejects. */
 export async function createAppStore(services: Services) {
-  const listenerMiddleware = createListenerMiddleware<RootState>();
-  const context: ThunkContext = { services, saveChanges: () => persistence.saveChanges() };
+  const context: ThunkContext = { services, getPersistence: () => persistence };
   const store = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
@@ -32,20 +24,12 @@ export async function createAppStore(services: Services) {
         // In development these checks traverse the whole history on every move.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listenerMiddleware.middleware),
+      }),
   });
 
-  const persistence: Persistence = createPersistence(services, store.getState, store.dispatch);
+  const persistence = createPersistence(services, store.getState, store.dispatch);
   await persistence.loadState();
-
-  listenerMiddleware.startListening({
-    predicate: (_, state, previousState) =>
-      STORED_SLICES.some(name => state[name] !== previousState[name]),
-    effect: action => {
-      if (clearHistory.match(action)) persistence.discardStoredHistory();
-      void persistence.saveChanges();
-    },
-  });
+  store.subscribe(persistence.saveChanges);
   // Saves what loading has reconciled.
   void persistence.saveChanges();
   return store;

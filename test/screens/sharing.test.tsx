@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createMaze } from '@maze';
 
 import { createFakeLinks } from '../fakes/fakeServices';
-import { createGameFixture, getShortestMoves, SMALL_SPEC } from '../fixtures/games';
 import codeVectors from '../fixtures/codes.json';
+import { createGameFixture, getShortestMoves, SMALL_SPEC } from '../fixtures/games';
 import {
   advanceTime,
   expectHeading,

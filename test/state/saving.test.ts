@@ -1,7 +1,7 @@
-import { clearHistory } from '@state/slices/historySlice';
 import { changeSettings } from '@state/slices/settingsSlice';
 import { dismissToast } from '@state/slices/toastSlice';
 import { startGame } from '@state/thunks/sessionThunks';
+import { clearHistory } from '@state/thunks/storageThunks';
 
 import { createMemoryStore } from '../fakes/memoryStore';
 import { createGameFixture, createHistoryFixture, SMALL_SPEC } from '../fixtures/games';

@@ -37,7 +37,7 @@ export const historySlice = createSlice({
     expireUndo(state) {
       state.deletedGames = [];
     },
-    clearHistory: () => ({ games: [], deletedGames: [] }),
+    removeAllGames: () => ({ games: [], deletedGames: [] }),
   },
   extraReducers: builder => {
     // Prepending, not sorting, keeps the game from being dropped if the device's date is wrong.
@@ -47,5 +47,11 @@ export const historySlice = createSlice({
   },
 });
 
-export const { mergeStoredGames, insertGame, deleteGame, undoDeletions, expireUndo, clearHistory } =
-  historySlice.actions;
+export const {
+  mergeStoredGames,
+  insertGame,
+  deleteGame,
+  undoDeletions,
+  expireUndo,
+  removeAllGames,
+} = historySlice.actions;

@@ -2,10 +2,19 @@ import { isBetterRecord } from '@game/bestRecords';
 import type { BestRecord } from '@game/types';
 import { readBestRecord } from '@storage/bestRecordStorage';
 
+import { removeAllGames } from '../slices/historySlice';
 import type { AppThunk } from '../store';
 
 export function saveChanges(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, context) => context.saveChanges();
+  return (_dispatch, _getState, { getPersistence }) => getPersistence().saveChanges();
+}
+
+/** Also clears the stored games that could not be read. */
+export function clearHistory(): AppThunk {
+  return (dispatch, _getState, { getPersistence }) => {
+    getPersistence().discardStoredHistory();
+    dispatch(removeAllGames());
+  };
 }
 
 /** Returns the best of the stored and the unsaved records of a maze. Never rejects. */

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import { createMazeSpec } from '@maze';
-import { clearHistory, deleteGame, expireUndo, undoDeletions } from '@state/slices/historySlice';
+import { deleteGame, expireUndo, undoDeletions } from '@state/slices/historySlice';
 import { movePlayer, requestHint } from '@state/thunks/playThunks';
 import { pauseGame, resumeGame, startGame } from '@state/thunks/sessionThunks';
-import { saveChanges } from '@state/thunks/storageThunks';
+import { clearHistory, saveChanges } from '@state/thunks/storageThunks';
 
-import { flushPromises, moveTowardsExit } from '../../support/storeDriver';
 import { createModel, createSimulation, listGames, markDeleted, NO_FAULTS } from './simulation';
+import { flushPromises, moveTowardsExit } from '../../support/storeDriver';
 
 const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 200);
 const SPECS = ['dfs', 'prim'].map(algorithm => createMazeSpec({ size: 15, algorithm, seed: 0 }));
