@@ -1,4 +1,3 @@
-
 import { createDeviceServices } from '@services/deviceServices';
 import type { Services } from '@services/types';
 import { Linking } from 'react-native';

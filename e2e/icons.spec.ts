@@ -3,25 +3,21 @@ import { expect, test } from '@playwright/test';
 
 import { createLogoSvg } from '@styles/logo';
 
-const IMAGE_WIDTH = 1024;
-
-const IMAGES = {
-  icon: createLogoSvg({ tileRadius: 0 }),
-  splash: createLogoSvg(),
+const IMAGES = [
+  ['icon', 1024, createLogoSvg({ tileRadius: 0 })],
+  ['splash', 448, createLogoSvg()],
   // Android masks an adaptive icon to its central two thirds.
-  'adaptive-foreground': createLogoSvg({ tileRadius: null, markScale: 0.66 }),
-  'adaptive-background': createLogoSvg({ tileRadius: 0, markScale: 0 }),
-};
+  ['adaptive-foreground', 432, createLogoSvg({ tileRadius: null, markScale: 0.66 })],
+  ['adaptive-background', 432, createLogoSvg({ tileRadius: 0, markScale: 0 })],
+];
 
-test.use({ viewport: { width: IMAGE_WIDTH, height: IMAGE_WIDTH }, isMobile: false });
+test.use({ isMobile: false });
 
-for (const [name, svg] of Object.entries(IMAGES)) {
+for (const [name, width, svg] of IMAGES) {
   test(`renders ${name}.png`, async ({ page }) => {
+    await page.setViewportSize({ width, height: width });
     await page.setContent(`<body style="margin: 0">${svg}</body>`);
-    expect(await page.locator('svg').boundingBox()).toMatchObject({
-      width: IMAGE_WIDTH,
-      height: IMAGE_WIDTH,
-    });
+    expect(await page.locator('svg').boundingBox()).toMatchObject({ width, height: width });
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
   });
 }
