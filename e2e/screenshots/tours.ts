@@ -34,17 +34,11 @@ async function finishGame(app, overrides, bestMs) {
   await app.swipeMoves(moves.slice(-1));
 }
 
-async function scrubTo(app, fraction) {
-  const { x, y, width, height } = await app.getLabelled('Position').boundingBox();
-  await app.dragTouch({ x: x + width / 2, y: y + height / 2 }, (fraction - 0.5) * (width + 8), 0);
-  await app.liftTouch();
-}
-
 async function capturePlayback(app, capture, name) {
   await capture(`${name}-1-start`);
-  await scrubTo(app, 0.55);
+  await app.scrubTo(0.55);
   await capture(`${name}-2-middle`);
-  await scrubTo(app, 1);
+  await app.scrubTo(1);
   await capture(`${name}-3-end`, 1200);
 }
 
@@ -133,13 +127,13 @@ export const TOURS = {
     for (const algorithm of ['division', 'prim']) {
       await openNewMaze(app, 25, algorithm);
       await app.tapButton('Watch it being built');
-      await scrubTo(app, 0.55);
+      await app.scrubTo(0.55);
       await capture(`generation-${algorithm}`);
     }
     await app.tapButton('Visualise this maze');
     for (const solver of ['Right-Hand', 'A*']) {
       await app.tapRadio(solver);
-      await scrubTo(app, 0.6);
+      await app.scrubTo(0.6);
       await capture(`visualise-${solver === 'A*' ? 'astar' : 'right-hand'}`);
     }
     await app.tapButton('How it works');
@@ -147,7 +141,7 @@ export const TOURS = {
     await app.tapButton('Got it');
     for (const solver of ['DFS', 'BFS', 'Right-Hand', 'A*']) {
       await app.tapRadio(solver);
-      await scrubTo(app, 1);
+      await app.scrubTo(1);
     }
     await capture('visualise-table', 1200);
   },
