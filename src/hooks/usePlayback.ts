@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import {
   Easing,
   ReduceMotion,
@@ -13,19 +13,25 @@ import { useServices } from './useServices';
 
 const REPORT_INTERVAL_MS = 100;
 
+/** Keeps its identity while frames advance, so that memoised controls do not render with them. */
+export interface Transport {
+  isPlaying: boolean;
+  framesPerSecond: number;
+  togglePlaying(): void;
+  pausePlayback(): void;
+  /** Pauses at `frameIndex`, clamped to [0, frameCount]. */
+  seekTo(frameIndex: number): void;
+  seekBy(frameOffset: number): void;
+  changeSpeed(framesPerSecond: number): void;
+}
+
 export interface Playback {
   frameCount: number;
   /** The current frame, for the board. It advances on the UI thread. */
   frame: SharedValue<number>;
   /** The current frame, for React. It follows ten times a second, and exactly when stopped. */
   frameIndex: number;
-  isPlaying: boolean;
-  framesPerSecond: number;
-  togglePlaying(): void;
-  /** Pauses at `frameIndex`, clamped to [0, frameCount]. */
-  seekTo(frameIndex: number): void;
-  seekBy(frameOffset: number): void;
-  changeSpeed(framesPerSecond: number): void;
+  transport: Transport;
 }
 
 /** The position at one monotonic time, from which each thread derives later positions. */
@@ -51,7 +57,6 @@ export function usePlayback(frameCount: number, initialFramesPerSecond: number):
     timeMs: null,
     framesPerSecond: initialFramesPerSecond,
   });
-  const isPlaying = anchor.timeMs !== null && frameIndex < frameCount;
 
   useEffect(() => {
     // Assigning a plain value first stops withTiming from inheriting the last start time.
@@ -76,30 +81,35 @@ export function usePlayback(frameCount: number, initialFramesPerSecond: number):
     };
   }, [anchor, clock, frameCount, position]);
 
-  const getCurrentPosition = () => getPosition(anchor, clock.getMonotonicMs());
+  const transport = useMemo<Transport>(() => {
+    const isPlaying = anchor.timeMs !== null;
+    const getCurrentPosition = () => getPosition(anchor, clock.getMonotonicMs());
 
-  function moveAnchor(to: number, shouldPlay: boolean, framesPerSecond = anchor.framesPerSecond) {
-    const clampedPosition = Math.max(0, Math.min(to, frameCount));
-    const timeMs = shouldPlay ? clock.getMonotonicMs() : null;
-    setAnchor({ position: clampedPosition, timeMs, framesPerSecond });
-    setFrameIndex(Math.floor(clampedPosition));
-  }
+    function moveAnchor(to: number, shouldPlay: boolean, framesPerSecond = anchor.framesPerSecond) {
+      const clampedPosition = Math.max(0, Math.min(to, frameCount));
+      const timeMs = shouldPlay ? clock.getMonotonicMs() : null;
+      setAnchor({ position: clampedPosition, timeMs, framesPerSecond });
+      setFrameIndex(Math.floor(clampedPosition));
+    }
 
-  const seekBy = (frameOffset: number) =>
-    moveAnchor(Math.floor(getCurrentPosition()) + frameOffset, false);
+    const seekBy = (frameOffset: number) =>
+      moveAnchor(Math.floor(getCurrentPosition()) + frameOffset, false);
+    const startPlayback = () =>
+      moveAnchor(anchor.position < frameCount ? anchor.position : 0, true);
+    const pausePlayback = () => seekBy(0);
 
-  useFocusLoss(() => seekBy(0));
+    return {
+      isPlaying,
+      framesPerSecond: anchor.framesPerSecond,
+      togglePlaying: isPlaying ? pausePlayback : startPlayback,
+      pausePlayback,
+      seekTo: to => moveAnchor(to, false),
+      seekBy,
+      changeSpeed: framesPerSecond => moveAnchor(getCurrentPosition(), isPlaying, framesPerSecond),
+    };
+  }, [anchor, clock, frameCount]);
 
-  return {
-    frameCount,
-    frame,
-    frameIndex,
-    isPlaying,
-    framesPerSecond: anchor.framesPerSecond,
-    togglePlaying: () =>
-      isPlaying ? seekBy(0) : moveAnchor(frameIndex < frameCount ? frameIndex : 0, true),
-    seekTo: to => moveAnchor(to, false),
-    seekBy,
-    changeSpeed: framesPerSecond => moveAnchor(getCurrentPosition(), isPlaying, framesPerSecond),
-  };
+  useFocusLoss(transport.pausePlayback);
+
+  return { frameCount, frame, frameIndex, transport };
 }

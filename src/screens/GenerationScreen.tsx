@@ -53,7 +53,7 @@ export function GenerationScreen({ navigation, route }: ScreenProps<'Generation'
             {buttons}
           </ScrollingDetails>
         }
-        controls={<PlaybackControls playback={playback} algorithms={[GENERATOR_INFO[algorithm]]} />}
+        controls={<PlaybackControls playback={playback} info={GENERATOR_INFO[algorithm]} />}
       />
     </Screen>
   );

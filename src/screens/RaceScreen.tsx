@@ -19,8 +19,7 @@ import { getRaceCaption } from '@text/solverCaptions';
 
 /** The height of the titles and counters of both rows of tiles. */
 const TILE_TEXT_HEIGHT = 84;
-const ALGORITHMS = Object.values(SOLVER_INFO);
-const APP_BAR = <AppBar title="Solver Race" />;
+const ALL_SOLVER_INFO = Object.values(SOLVER_INFO);
 
 export function RaceScreen({ route }: ScreenProps<'Race'>) {
   const { spec } = route.params;
@@ -43,7 +42,7 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
   ));
 
   return (
-    <Screen appBar={APP_BAR}>
+    <Screen appBar={<AppBar title="Solver Race" />}>
       <BoardLayout
         board={
           <View style={styles.grid}>
@@ -59,7 +58,7 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
             <ComparisonTable runs={comparedRuns} />
           </ScrollingDetails>
         }
-        controls={<PlaybackControls playback={playback} algorithms={ALGORITHMS} />}
+        controls={<PlaybackControls playback={playback} info={ALL_SOLVER_INFO} />}
       />
     </Screen>
   );

@@ -1,15 +1,15 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BoardLayout, ScrollingDetails } from '@components/board/BoardLayout';
 import { SolverBoard } from '@components/board/SolverBoard';
 import { Screen } from '@components/common/Screen';
-import { createOptions, SegmentedControl } from '@components/common/SegmentedControl';
 import { CaptionCard } from '@components/playback/CaptionCard';
 import { PlaybackControls } from '@components/playback/PlaybackControls';
 import { ComparisonTable } from '@components/visualise/ComparisonTable';
 import { Legend } from '@components/visualise/Legend';
 import { RunCounters } from '@components/visualise/RunCounters';
+import { SolverPicker } from '@components/visualise/SolverPicker';
 import { VisualiseAppBar } from '@components/visualise/VisualiseAppBar';
 import { useAlgorithmPlayback } from '@hooks/useAlgorithmPlayback';
 import { useMaze } from '@hooks/useMaze';
@@ -19,10 +19,7 @@ import { type Solver, SOLVERS } from '@maze';
 import type { ScreenProps } from '@navigation/types';
 import { SPACING } from '@styles/spacing';
 import { SOLVER_INFO } from '@text/algorithmInfo';
-import { SOLVER_LABELS } from '@text/labels';
 import { getSolverCaption } from '@text/solverCaptions';
-
-const SOLVER_OPTIONS = createOptions(SOLVER_LABELS);
 
 export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
   const { spec } = props.route.params;
@@ -35,10 +32,14 @@ export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
   const playback = useAlgorithmPlayback(run.visitedOrder.length);
   const isFinished = useRunCompletion(run, playback.frameIndex);
 
-  function changeSolver(nextSolver: Solver): void {
-    playback.seekTo(0);
-    setSolver(nextSolver);
-  }
+  const { transport } = playback;
+  const changeSolver = useCallback(
+    (nextSolver: Solver) => {
+      transport.seekTo(0);
+      setSolver(nextSolver);
+    },
+    [transport]
+  );
 
   // A short screen has spare width beside the board, and no spare height below it.
   const counters = (
@@ -48,14 +49,7 @@ export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
   return (
     <Screen appBar={<VisualiseAppBar {...props} />}>
       <BoardLayout
-        header={
-          <SegmentedControl
-            label="Solver"
-            options={SOLVER_OPTIONS}
-            value={solver}
-            onChange={changeSolver}
-          />
-        }
+        header={<SolverPicker value={solver} onChange={changeSolver} />}
         board={
           <View style={styles.boardRow}>
             <SolverBoard maze={maze} run={run} frame={playback.frame} />
@@ -74,7 +68,7 @@ export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
             </ScrollingDetails>
           </View>
         }
-        controls={<PlaybackControls playback={playback} algorithms={[SOLVER_INFO[solver]]} />}
+        controls={<PlaybackControls playback={playback} info={SOLVER_INFO[solver]} />}
       />
     </Screen>
   );

@@ -10,11 +10,11 @@ import { ModalCard } from '../common/ModalCard';
 import { PillButton } from '../common/PillButton';
 
 interface Props {
-  algorithms: AlgorithmInfo[];
+  info: AlgorithmInfo | AlgorithmInfo[];
   onClose(): void;
 }
 
-export function AlgorithmInfoSheet({ algorithms, onClose }: Props) {
+export function AlgorithmInfoSheet({ info, onClose }: Props) {
   const { colors } = useAppTheme();
   return (
     <ModalCard
@@ -22,7 +22,7 @@ export function AlgorithmInfoSheet({ algorithms, onClose }: Props) {
       onDismiss={onClose}
       footer={<PillButton kind="tonal" label="Got it" onPress={onClose} />}
     >
-      {algorithms.map(({ name, idea, pseudocode, guarantee, isLimitation }, index) => (
+      {[info].flat().map(({ name, idea, pseudocode, guarantee, isLimitation }, index) => (
         <View key={name} style={[styles.section, index > 0 && styles.laterSection]}>
           <AppText role="heading" variant="headlineSmall" scaleLimit="dense">
             {name}

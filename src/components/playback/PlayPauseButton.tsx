@@ -1,21 +1,17 @@
-import type { Playback } from '@hooks/usePlayback';
+import type { Transport } from '@hooks/usePlayback';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 
 import { RoundButton } from '../common/RoundButton';
 
-export function PlayPauseButton({
-  playback: { isPlaying, togglePlaying },
-}: {
-  playback: Playback;
-}) {
+export function PlayPauseButton({ transport }: { transport: Transport }) {
   const { isCompact } = useWindowLayout();
   return (
     <RoundButton
-      label={isPlaying ? 'Pause' : 'Play'}
-      icon={isPlaying ? 'pause' : 'play'}
+      label={transport.isPlaying ? 'Pause' : 'Play'}
+      icon={transport.isPlaying ? 'pause' : 'play'}
       kind="filled"
       diameter={isCompact ? 48 : 58}
-      onPress={togglePlaying}
+      onPress={transport.togglePlaying}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FRAMES_PER_SECOND } from '@hooks/useAlgorithmPlayback';
-import type { Playback } from '@hooks/usePlayback';
+import type { Playback, Transport } from '@hooks/usePlayback';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import { SPEEDS } from '@storage/settingsStorage';
 import { SPACING } from '@styles/spacing';
@@ -22,41 +22,67 @@ const SPEED_OPTIONS = SPEEDS.map(speed => ({
 
 interface Props {
   playback: Playback;
-  /** The algorithms that the info button explains. */
-  algorithms: AlgorithmInfo[];
+  /** What the info button explains. */
+  info: AlgorithmInfo | AlgorithmInfo[];
 }
 
 /** The controls of Visualise, Solver Race and the generation screen. */
-export function PlaybackControls({ playback, algorithms }: Props) {
+export function PlaybackControls({ playback, info }: Props) {
+  const { isCompact } = useWindowLayout();
+  const { frameIndex, frameCount, transport } = playback;
+  return (
+    <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
+      <Scrubber playback={playback} />
+      <TransportButtons
+        transport={transport}
+        info={info}
+        isAtStart={frameIndex === 0}
+        isAtEnd={frameIndex === frameCount}
+      />
+    </View>
+  );
+}
+
+interface TransportButtonsProps extends Pick<Props, 'info'> {
+  transport: Transport;
+  isAtStart: boolean;
+  isAtEnd: boolean;
+}
+
+const TransportButtons = memo(function TransportButtons(props: TransportButtonsProps) {
+  const { transport, info, isAtStart, isAtEnd } = props;
   const { isCompact } = useWindowLayout();
   const [isInfoOpen, setIsInfoOpen] = useState(false);
-  const { frameIndex, frameCount, seekTo, seekBy } = playback;
   const buttonProps = { kind: 'outlined', diameter: isCompact ? 44 : 48 } as const;
 
   function openInfo(): void {
-    seekBy(0);
+    transport.pausePlayback();
     setIsInfoOpen(true);
   }
 
   return (
-    <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
-      <Scrubber playback={playback} />
+    <>
       <View style={styles.buttons}>
-        <RoundButton {...buttonProps} label="Reset" icon="restart" onPress={() => seekTo(0)} />
+        <RoundButton
+          {...buttonProps}
+          label="Reset"
+          icon="restart"
+          onPress={() => transport.seekTo(0)}
+        />
         <RoundButton
           {...buttonProps}
           label="Step back"
           icon="skip-previous"
-          isDisabled={frameIndex === 0}
-          onPress={() => seekBy(-1)}
+          isDisabled={isAtStart}
+          onPress={() => transport.seekBy(-1)}
         />
-        <PlayPauseButton playback={playback} />
+        <PlayPauseButton transport={transport} />
         <RoundButton
           {...buttonProps}
           label="Step"
           icon="skip-next"
-          isDisabled={frameIndex === frameCount}
-          onPress={() => seekBy(1)}
+          isDisabled={isAtEnd}
+          onPress={() => transport.seekBy(1)}
         />
         <RoundButton
           {...buttonProps}
@@ -68,15 +94,13 @@ export function PlaybackControls({ playback, algorithms }: Props) {
       <SegmentedControl
         label="Speed"
         options={SPEED_OPTIONS}
-        value={playback.framesPerSecond}
-        onChange={playback.changeSpeed}
+        value={transport.framesPerSecond}
+        onChange={transport.changeSpeed}
       />
-      {isInfoOpen && (
-        <AlgorithmInfoSheet algorithms={algorithms} onClose={() => setIsInfoOpen(false)} />
-      )}
-    </View>
+      {isInfoOpen && <AlgorithmInfoSheet info={info} onClose={() => setIsInfoOpen(false)} />}
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   buttons: {

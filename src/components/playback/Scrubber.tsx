@@ -5,7 +5,11 @@ import type { Playback } from '@hooks/usePlayback';
 import { MIN_TOUCH_SIZE, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
 
-export function Scrubber({ playback: { frameIndex, frameCount, seekTo } }: { playback: Playback }) {
+export function Scrubber({
+  playback: { frameIndex, frameCount, transport },
+}: {
+  playback: Playback;
+}) {
   const { colors } = useAppTheme();
   return (
     <Slider
@@ -21,8 +25,7 @@ export function Scrubber({ playback: { frameIndex, frameCount, seekTo } }: { pla
       maximumTrackTintColor={colors.outlineVariant}
       thumbTintColor={colors.primary}
       style={styles.slider}
-      // The slider can report the value that it was given, which must not pause the playback.
-      onValueChange={value => value !== frameIndex && seekTo(Math.round(value))}
+      onValueChange={value => transport.seekTo(Math.round(value))}
     />
   );
 }

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@game/types';
-import { usePlayback } from '@hooks/usePlayback';
+import { type Transport, usePlayback } from '@hooks/usePlayback';
 import type { Maze } from '@maze';
 import { SPACING } from '@styles/spacing';
 import { formatCount, formatDateTime, formatTime, joinFacts } from '@text/format';
@@ -44,17 +44,7 @@ export function ReplayPlayer({ game, maze, cells, footer }: Props) {
             Move {playback.frameIndex} of {game.steps}
           </AppText>
           <Scrubber playback={playback} />
-          <View style={styles.row}>
-            <PlayPauseButton playback={playback} />
-            <View style={styles.fill}>
-              <SegmentedControl
-                label="Speed"
-                options={SPEED_OPTIONS}
-                value={playback.framesPerSecond}
-                onChange={playback.changeSpeed}
-              />
-            </View>
-          </View>
+          <ReplayButtons transport={playback.transport} />
         </View>
       }
       controls={footer}
@@ -62,7 +52,23 @@ export function ReplayPlayer({ game, maze, cells, footer }: Props) {
   );
 }
 
-function ReplayHeader({ game }: { game: Game }) {
+const ReplayButtons = memo(function ReplayButtons({ transport }: { transport: Transport }) {
+  return (
+    <View style={styles.row}>
+      <PlayPauseButton transport={transport} />
+      <View style={styles.fill}>
+        <SegmentedControl
+          label="Speed"
+          options={SPEED_OPTIONS}
+          value={transport.framesPerSecond}
+          onChange={transport.changeSpeed}
+        />
+      </View>
+    </View>
+  );
+});
+
+const ReplayHeader = memo(function ReplayHeader({ game }: { game: Game }) {
   return (
     <View>
       <View style={styles.titleRow}>
@@ -84,7 +90,7 @@ function ReplayHeader({ game }: { game: Game }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.xs },
