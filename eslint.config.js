@@ -74,7 +74,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.js', '**/*.mjs'],
+    files: ['**/*.js'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    // The peers are installed only by `npm run bench`. `print` and `gc` are built into the VM.
+    files: ['bench/**'],
+    languageOptions: { globals: { print: 'readonly', gc: 'readonly' } },
+    rules: { 'import/no-unresolved': 'off' },
   },
 ]);

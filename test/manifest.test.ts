@@ -1,4 +1,8 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import packageLock from '../package-lock.json';
 
 let androidManifest;
 let iosConfig;
@@ -20,6 +24,19 @@ beforeAll(() => {
 test('the Android manifest asks for no permission', () => {
   const permissions = androidManifest['uses-permission'].map(element => element.$);
   expect(permissions.filter(permission => permission['tools:node'] !== 'remove')).toEqual([]);
+});
+
+test("the manifest removes every permission that a library's manifest would merge in", () => {
+  const libraryPermissions = Object.keys(packageLock.packages)
+    .map(directory => path.join(directory, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap(file => readFileSync(file, 'utf8').match(/android\.permission\.\w+/g) ?? []);
+  const removedPermissions = androidManifest['uses-permission'].map(
+    element => element.$['android:name']
+  );
+
+  expect(libraryPermissions).toContain('android.permission.VIBRATE');
+  expect(removedPermissions).toEqual(expect.arrayContaining(libraryPermissions));
 });
 
 test('the iOS app has no usage description and no entitlement', () => {

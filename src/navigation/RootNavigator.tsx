@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Keyboard } from 'react-native';
 
 import { GameLauncherProvider } from '@components/launcher/GameLauncherProvider';
 import { ErrorScreen } from '@screens/ErrorScreen';
@@ -59,6 +60,7 @@ export function RootNavigator() {
         <Stack.Navigator
           initialRouteName="Home"
           screenOptions={SCREEN_OPTIONS}
+          screenListeners={{ blur: Keyboard.dismiss }}
           screenLayout={({ children, navigation }) => (
             <GameLauncherProvider navigation={navigation}>{children}</GameLauncherProvider>
           )}

@@ -22,9 +22,9 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const dispatch = useAppDispatch();
   const { clipboard } = useServices();
   const { launchGame } = useGameLauncher();
-  const { contentWidth, windowHeight } = useWindowLayout();
+  const { getSquareWidth } = useWindowLayout();
   const { text, result, changeText, pasteText } = useImportField(route.params);
-  const previewWidth = Math.min(contentWidth, Math.round(windowHeight * PREVIEW_HEIGHT_RATIO));
+  const previewWidth = getSquareWidth(PREVIEW_HEIGHT_RATIO);
 
   function handlePastedText(pastedText: string): void {
     // iOS returns an empty string also when the user denies the paste.

@@ -31,7 +31,7 @@ const PREVIEW_HEIGHT_RATIO = 0.255;
 export function NewMazeScreen({ navigation }: ScreenProps<'NewMaze'>) {
   const { random } = useServices();
   const { launchGame } = useGameLauncher();
-  const { contentWidth, windowHeight } = useWindowLayout();
+  const { getSquareWidth } = useWindowLayout();
   const { defaultSize, defaultAlgorithm } = useAppSelector(selectSettings);
   const [size, setSize] = useState(defaultSize);
   const [algorithm, setAlgorithm] = useState(defaultAlgorithm);
@@ -74,7 +74,7 @@ export function NewMazeScreen({ navigation }: ScreenProps<'NewMaze'>) {
         <View aria-hidden={isInvalid} style={isInvalid && styles.inactive}>
           <MazePreview
             maze={maze}
-            width={Math.min(contentWidth, Math.round(windowHeight * PREVIEW_HEIGHT_RATIO))}
+            width={getSquareWidth(PREVIEW_HEIGHT_RATIO)}
             label="Preview of the maze"
           />
           <View style={styles.previewFacts}>

@@ -26,7 +26,7 @@ export function ResultScreen({ navigation, route: { params } }: ScreenProps<'Res
   const { spec, source } = game;
   const { random } = useServices();
   const { launchGame } = useGameLauncher();
-  const { contentWidth, windowHeight } = useWindowLayout();
+  const { getSquareWidth } = useWindowLayout();
   const maze = useMaze(spec);
   const route = useMemo(() => createRoute(maze, game.moves), [maze, game]);
 
@@ -77,7 +77,7 @@ export function ResultScreen({ navigation, route: { params } }: ScreenProps<'Res
         <MazePreview
           maze={maze}
           route={route}
-          width={Math.min(contentWidth, Math.round(windowHeight * PREVIEW_HEIGHT_RATIO))}
+          width={getSquareWidth(PREVIEW_HEIGHT_RATIO)}
           label="The route that you took"
         />
         <StatsCard>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatMazeLink, isMazeLink, parseSharedMaze } from '@game/mazeLink';
 import { formatChallengeMessage } from '@text/resultText';

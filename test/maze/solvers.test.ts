@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ALGORITHMS, createMaze, getRank, OPEN, solveMaze, SOLVERS } from '@maze';
 

@@ -13,13 +13,18 @@ interface Props {
 export function ButtonPair({ secondary, primary }: Props) {
   return (
     <View style={styles.row}>
-      <PillButton kind="outlined" {...secondary} style={styles.button} />
-      <PillButton {...primary} style={styles.button} />
+      <View style={styles.cell}>
+        <PillButton kind="outlined" {...secondary} />
+      </View>
+      <View style={styles.cell}>
+        <PillButton {...primary} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
-  button: { flexGrow: 1, minWidth: '46%' },
+  // On iOS a Paper button applies minWidth to an inner view, so a wrapper carries it.
+  cell: { flexGrow: 1, minWidth: '46%' },
 });

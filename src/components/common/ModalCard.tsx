@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
 
 import { useModalRegistration } from './ModalHost';
+
+const MAX_DIALOG_WIDTH = 342;
 
 type Props = PropsWithChildren<{
   /** Attaches the card to the bottom edge. */
@@ -23,14 +25,22 @@ type Props = PropsWithChildren<{
 /** A card over a scrim. It is open while it is mounted and its screen has the focus. */
 export function ModalCard({ isSheet, footer, onDismiss, children }: Props) {
   const { colors } = useAppTheme();
-  const { gap, isCompact } = useWindowLayout();
+  const { gap, isCompact, contentWidth, windowWidth, windowHeight } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const isOpen = useIsFocused();
   useModalRegistration(isOpen);
   if (!isOpen) return null;
 
   const padding = isCompact ? SPACING.lg : SPACING.xl;
-  const paddingBottom = isSheet ? insets.bottom + gap : padding;
+  const maxHeight = windowHeight - insets.top - SPACING.xl;
+  // The sizes are absolute, because on iOS Paper puts two unsized views around the card.
+  const frameStyle = isSheet
+    ? {
+        width: Math.min(windowWidth, MAX_CONTENT_WIDTH),
+        maxHeight,
+        paddingBottom: insets.bottom + gap,
+      }
+    : { width: Math.min(contentWidth, MAX_DIALOG_WIDTH), maxHeight: maxHeight - insets.bottom };
 
   return (
     <Portal>
@@ -38,8 +48,8 @@ export function ModalCard({ isSheet, footer, onDismiss, children }: Props) {
         visible
         dismissable={Boolean(onDismiss)}
         overlayAccessibilityLabel="Close"
-        style={isSheet ? styles.sheetWrapper : styles.dialogWrapper}
-        contentContainerStyle={[styles.container, isSheet ? styles.sheet : styles.dialog]}
+        style={[styles.wrapper, isSheet && styles.sheetWrapper]}
+        contentContainerStyle={styles.container}
         onDismiss={onDismiss}
       >
         <Animated.View
@@ -48,13 +58,14 @@ export function ModalCard({ isSheet, footer, onDismiss, children }: Props) {
           style={[
             styles.card,
             isSheet && styles.sheetCard,
-            { backgroundColor: colors.surface, gap: SPACING.lg, padding, paddingBottom },
+            { backgroundColor: colors.surface, padding },
+            frameStyle,
           ]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ gap }}>
             {children}
           </ScrollView>
-          {footer && <View>{footer}</View>}
+          {footer}
         </Animated.View>
       </Modal>
     </Portal>
@@ -62,16 +73,9 @@ export function ModalCard({ isSheet, footer, onDismiss, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  dialogWrapper: { alignItems: 'center', padding: SPACING.lg },
-  sheetWrapper: {
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    marginBottom: 0,
-    paddingTop: SPACING.xl,
-  },
-  container: { width: '100%', maxHeight: '100%', shadowOpacity: 0 },
-  dialog: { maxWidth: 342, borderRadius: RADIUS.sheet },
-  sheet: { maxWidth: MAX_CONTENT_WIDTH, borderRadius: RADIUS.sheet },
-  card: { maxHeight: '100%', flexShrink: 1, borderRadius: RADIUS.sheet },
+  wrapper: { alignItems: 'center' },
+  sheetWrapper: { justifyContent: 'flex-end', marginBottom: 0 },
+  container: { borderRadius: RADIUS.sheet },
+  card: { gap: SPACING.lg, borderRadius: RADIUS.sheet },
   sheetCard: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -1,4 +1,4 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 
 import { useWindowLayout } from '@hooks/useWindowLayout';
@@ -15,12 +15,11 @@ export interface PillButtonProps {
   kind?: ButtonKind;
   isDisabled?: boolean;
   isSmall?: boolean;
-  style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
 export function PillButton(props: PillButtonProps) {
-  const { label, icon, kind = 'filled', isDisabled, isSmall, style, onPress } = props;
+  const { label, icon, kind = 'filled', isDisabled, isSmall, onPress } = props;
   const theme = useAppTheme();
   const { isCompact } = useWindowLayout();
   const { contentColor, containerStyle } = getButtonColors(theme, kind, isDisabled);
@@ -34,7 +33,7 @@ export function PillButton(props: PillButtonProps) {
       icon={icon && (() => <AppIcon name={icon} color={contentColor} size={22} />)}
       textColor={theme.colors[contentColor]}
       maxFontSizeMultiplier={FONT_SCALE_LIMITS.row}
-      style={[styles.button, containerStyle, style]}
+      style={[styles.button, containerStyle]}
       contentStyle={{ minHeight: height - 2 * containerStyle.borderWidth }}
       labelStyle={[styles.label, { color: theme.colors[contentColor] }, icon && styles.iconLabel]}
       onPress={onPress}

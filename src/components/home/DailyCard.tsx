@@ -7,17 +7,17 @@ import { formatCalendarDate, formatCount, formatTime, joinFacts } from '@text/fo
 import { formatMazeTitle } from '@text/labels';
 
 import { MazeCard } from './MazeCard';
-import { usePausedGame } from './usePausedGame';
+import { useResumableGame } from './useResumableGame';
 import { useGameLauncher } from '../launcher/useGameLauncher';
 
 export function DailyCard() {
   const today = useToday();
   const spec = useMemo(() => getDailySpec(today), [today]);
   const dailyTimes = useAppSelector(state => state.records.dailyTimes);
-  const pausedGame = usePausedGame();
+  const resumableGame = useResumableGame();
   const { launchGame, reopenGame } = useGameLauncher();
 
-  const game = pausedGame?.dailyDate === today ? pausedGame : null;
+  const game = resumableGame?.dailyDate === today ? resumableGame : null;
   const streakDays = countStreakDays(dailyTimes, today);
 
   function getDetail(): string {
@@ -34,6 +34,7 @@ export function DailyCard() {
       category="Daily maze"
       title={formatCalendarDate(today)}
       detail={getDetail()}
+      isSolved={!game && today in dailyTimes}
       badge={
         streakDays > 0
           ? { tone: 'accent', icon: 'fire', label: formatCount(streakDays, 'day') }

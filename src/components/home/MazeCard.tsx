@@ -18,13 +18,15 @@ interface Props {
   category: string;
   title: string;
   detail: string;
+  isSolved?: boolean;
   /** Takes the place of the play symbol. */
   badge?: BadgeProps;
   onPress(): void;
 }
 
 /** A card on Home that opens a game. */
-export function MazeCard({ spec, moves, category, title, detail, badge, onPress }: Props) {
+export function MazeCard(props: Props) {
+  const { spec, moves, category, title, detail, isSolved, badge, onPress } = props;
   const { colors } = useAppTheme();
   const { isCompact } = useWindowLayout();
   const label = [category, title, detail, badge?.label].filter(Boolean).join(', ');
@@ -47,9 +49,12 @@ export function MazeCard({ spec, moves, category, title, detail, badge, onPress 
           <AppText variant="titleMedium" scaleLimit="row">
             {title}
           </AppText>
-          <AppText color="onSurfaceVariant" scaleLimit="row">
-            {detail}
-          </AppText>
+          <View style={styles.detailRow}>
+            {isSolved && <AppIcon name="check-circle" color="success" size={16} />}
+            <AppText color="onSurfaceVariant" scaleLimit="row" style={styles.text}>
+              {detail}
+            </AppText>
+          </View>
         </View>
         {badge && !isCompact && <Badge {...badge} />}
         {!badge && (
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
   },
   compactContent: { paddingVertical: SPACING.sm, paddingLeft: SPACING.sm },
   text: { flex: 1 },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   categoryRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

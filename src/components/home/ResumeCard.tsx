@@ -1,11 +1,11 @@
 import { formatMazeTitle, formatTimeAndSteps } from '@text/labels';
 
 import { MazeCard } from './MazeCard';
-import { usePausedGame } from './usePausedGame';
+import { useResumableGame } from './useResumableGame';
 import { useGameLauncher } from '../launcher/useGameLauncher';
 
 export function ResumeCard() {
-  const game = usePausedGame();
+  const game = useResumableGame();
   const { reopenGame } = useGameLauncher();
   if (!game) return null;
 

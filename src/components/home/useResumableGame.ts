@@ -1,7 +1,11 @@
 import type { Game } from '@game/types';
 import { useAppSelector } from '@state/hooks';
 
-/** Home stays mounted under Play. Selecting only a paused game keeps moves from rendering it. */
-export function usePausedGame(): Game | null {
-  return useAppSelector(({ game }) => (game.isPaused ? game.active : null));
+/** Returns the active game as it was when last paused, so that moves do not render Home. */
+export function useResumableGame(): Game | null {
+  return useAppSelector(
+    state => state.game,
+    (previous, next) =>
+      previous === next || (!next.isPaused && previous.active?.id === next.active?.id)
+  ).active;
 }
