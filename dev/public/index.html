@@ -11,6 +11,8 @@
       #root {
         height: 100%;
         overflow: hidden;
+        /* A horizontal drag must not navigate back. */
+        overscroll-behavior: none;
       }
       #root {
         display: flex;

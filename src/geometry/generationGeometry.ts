@@ -4,7 +4,7 @@ import { createDotsPath, createSegmentPath } from './paths';
 import { addFragment, createTimeline, type Timeline } from './timeline';
 import { createWalkGeometry } from './walkGeometry';
 
-export interface GenerationGeometry {
+interface GenerationGeometry {
   frameCount: number;
   /** Lines through the open cells, to be drawn wide over a solid board. */
   corridors: Timeline;

@@ -13,7 +13,7 @@ const ARROWHEADS: Record<Direction, string> = {
   L: 'm-.55 0l.9 .45v-.9z',
 };
 
-export interface RunGeometry {
+interface RunGeometry {
   frameCount: number;
   /** Lines from each visited cell to its parent, split by visit order into colour bands. */
   tintBands: Timeline[];

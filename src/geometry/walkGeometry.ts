@@ -1,7 +1,7 @@
 import { createDotsPath, createSegmentPath } from './paths';
 import { addFragment, createTimeline, type Timeline } from './timeline';
 
-export interface WalkGeometry {
+interface WalkGeometry {
   /** The line from the first cell to the current cell, without the dead ends. */
   path: Timeline;
   /** Dots on the visited cells that are not on `path`. */

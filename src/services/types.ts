@@ -33,7 +33,7 @@ export interface RandomSource {
   createId(): string;
 }
 
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface ScreenReader {
   isEnabled(): Promise<boolean>;

@@ -5,8 +5,6 @@ import { createMaze } from '@maze';
 
 import type { RootState } from './rootReducer';
 
-export const selectActiveGame = (state: RootState) => state.game.active;
-
 export const selectSettings = (state: RootState) => state.settings;
 
 /** The cache is weakly keyed by the spec object, so an entry lives no longer than its game. */

@@ -72,5 +72,3 @@ export function createFakeServices() {
     links: createFakeLinks(),
   };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -1,6 +1,6 @@
 import type { Store } from '@services/types';
 
-export interface MemoryStore extends Store {
+interface MemoryStore extends Store {
   values: Map<string, string>;
   /** The key of each successful `set` and `remove`, in order. */
   writtenKeys: string[];

@@ -4,35 +4,24 @@ import { applyMove, getAutoMoveDirection, traceGame, traceMoves } from '@game/mo
 import { createRoute, createRouteTracker } from '@game/route';
 import { createMaze } from '@maze';
 
+import { FORKED_MAZE } from '../fixtures/forkedMaze';
 import {
   createGameFixture,
   getMovesWithDetours,
   getShortestMoves,
   SMALL_SPEC,
 } from '../fixtures/games';
-import { parseGrid } from '../support/grids';
 
-// prettier-ignore
-const MAZE = parseGrid([
-  '#######',
-  '#     #',
-  '### # #',
-  '#   # #',
-  '##### #',
-  '#     #',
-  '#######',
-]);
-
-const NEW_GAME = { position: MAZE.start, steps: 0, moves: '' };
+const NEW_GAME = { position: FORKED_MAZE.start, steps: 0, moves: '' };
 
 describe('applyMove', () => {
   test('does not count a move into a wall', () => {
-    expect(applyMove(NEW_GAME, MAZE, 'D')).toBeNull();
+    expect(applyMove(NEW_GAME, FORKED_MAZE, 'D')).toBeNull();
   });
 
   test('counts a return to a visited cell', () => {
-    const game = applyMove(applyMove(NEW_GAME, MAZE, 'R'), MAZE, 'L');
-    expect(game).toEqual({ position: MAZE.start, steps: 2, moves: 'RL' });
+    const game = applyMove(applyMove(NEW_GAME, FORKED_MAZE, 'R'), FORKED_MAZE, 'L');
+    expect(game).toEqual({ position: FORKED_MAZE.start, steps: 2, moves: 'RL' });
   });
 });
 
@@ -43,7 +32,7 @@ test.each([
   ['stops at a dead end', { r: 3, c: 1 }, 'L', null],
   ['stops at the exit, although the corridor goes on', { r: 5, c: 5 }, 'D', null],
 ])('an auto-move %s', (_, position, lastDirection, expectedDirection) => {
-  expect(getAutoMoveDirection(MAZE, position, lastDirection)).toBe(expectedDirection);
+  expect(getAutoMoveDirection(FORKED_MAZE, position, lastDirection)).toBe(expectedDirection);
 });
 
 test.each([
@@ -51,7 +40,7 @@ test.each([
   ['contain another letter', 'Rr'],
   ['continue past the exit', 'RRRRDDDDL'],
 ])('traceMoves rejects moves that %s', (_, moves) => {
-  expect(traceMoves(MAZE, moves)).toBeNull();
+  expect(traceMoves(FORKED_MAZE, moves)).toBeNull();
 });
 
 test.each([{ steps: 3 }, { position: { r: 1, c: 1 } }, { status: 'abandoned' }])(
@@ -65,14 +54,14 @@ test.each([{ steps: 3 }, { position: { r: 1, c: 1 } }, { status: 'abandoned' }])
 
 describe('a route', () => {
   test('separates the path from the cells that were backed out of', () => {
-    expect(createRoute(MAZE, 'RRDDUUR')).toEqual({
+    expect(createRoute(FORKED_MAZE, 'RRDDUUR')).toEqual({
       path: [8, 9, 10, 11],
       backtrackedCells: [24, 17],
     });
   });
 
   test('returns a re-entered cell to the path', () => {
-    expect(createRoute(MAZE, 'RRLLR')).toEqual({ path: [8, 9], backtrackedCells: [10] });
+    expect(createRoute(FORKED_MAZE, 'RRLLR')).toEqual({ path: [8, 9], backtrackedCells: [10] });
   });
 
   test('is the same when tracked move by move', () => {
@@ -87,11 +76,11 @@ describe('a route', () => {
 
 describe('a hint', () => {
   test('leads five cells out of a dead end', () => {
-    expect(findHintCells(MAZE, { r: 3, c: 1 })).toEqual([23, 24, 17, 10, 11]);
+    expect(findHintCells(FORKED_MAZE, { r: 3, c: 1 })).toEqual([23, 24, 17, 10, 11]);
   });
 
   test('is shorter near the exit', () => {
-    expect(findHintCells(MAZE, { r: 3, c: 5 })).toEqual([33, 40]);
+    expect(findHintCells(FORKED_MAZE, { r: 3, c: 5 })).toEqual([33, 40]);
   });
 });
 

@@ -5,21 +5,12 @@ import { formatDifference, formatTime } from '@text/format';
 import { getGenerationCaption } from '@text/generationCaptions';
 import { getSolverCaption } from '@text/solverCaptions';
 
+import { FORKED_MAZE } from '../fixtures/forkedMaze';
 import { assertProperty, specArbitrary } from '../support/arbitraries';
-import { computeDistances, parseGrid } from '../support/grids';
+import { computeDistances } from '../support/grids';
 
-// prettier-ignore
-const MAZE = parseGrid([
-  '#######',
-  '#     #',
-  '### # #',
-  '#   # #',
-  '##### #',
-  '#     #',
-  '#######',
-]);
-
-const getCaption = (solver, frame) => getSolverCaption(MAZE, solveMaze(MAZE, solver), frame);
+const getCaption = (solver, frame) =>
+  getSolverCaption(FORKED_MAZE, solveMaze(FORKED_MAZE, solver), frame);
 
 test("the A* caption's numbers are the current cell's g, h and their sum", () => {
   assertProperty([specArbitrary, fc.nat()], (spec, frameSeed) => {

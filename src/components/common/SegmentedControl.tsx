@@ -6,7 +6,7 @@ import { useAppTheme } from '@styles/themes';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
 }

@@ -3,18 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { Game } from '@game/types';
-import { useWindowLayout } from '@hooks/useWindowLayout';
 import { RADIUS, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
 import { formatCount, formatDateTime, joinFacts } from '@text/format';
 import { formatMazeTitle, formatTimeAndSteps, SOURCE_LABELS } from '@text/labels';
 
-import { MazeThumbnail } from '../board/MazeThumbnail';
+import { ThumbnailCard } from '../board/ThumbnailCard';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
-import { Card } from '../common/Card';
-import { Touchable } from '../common/Touchable';
 
 const DELETE_DISTANCE = 96;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
@@ -26,7 +23,6 @@ interface Props {
 }
 
 export const HistoryRow = memo(function HistoryRow({ game, onOpen, onDelete }: Props) {
-  const { isCompact } = useWindowLayout();
   const isCompleted = game.status === 'completed';
   const title = formatMazeTitle(game.spec);
   const figures = joinFacts(
@@ -44,36 +40,34 @@ export const HistoryRow = memo(function HistoryRow({ game, onOpen, onDelete }: P
       containerStyle={styles.swipeable}
       onSwipeableOpen={() => onDelete(game)}
     >
-      <Card>
-        <Touchable
-          label={[title, isCompleted ? 'Completed' : 'Abandoned', figures, origin].join(', ')}
-          accessibilityHint="Opens the replay"
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          style={[styles.content, isCompact && styles.compactContent]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && onDelete(game)
-          }
-          onPress={() => onOpen(game)}
-        >
-          <MazeThumbnail spec={game.spec} moves={game.moves} width={isCompact ? 56 : 64} />
-          <View style={styles.text}>
-            <View style={styles.titleRow}>
-              <AppText variant="titleMedium" scaleLimit="row">
-                {title}
-              </AppText>
-              {isCompleted ? (
-                <AppIcon name="check-circle" color="success" size={22} />
-              ) : (
-                <Badge isSmall label="Abandoned" />
-              )}
-            </View>
-            <AppText scaleLimit="row">{figures}</AppText>
-            <AppText variant="bodySmall" color="onSurfaceVariant" scaleLimit="row">
-              {origin}
+      <ThumbnailCard
+        spec={game.spec}
+        moves={game.moves}
+        label={[title, isCompleted ? 'Completed' : 'Abandoned', figures, origin].join(', ')}
+        accessibilityHint="Opens the replay"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' && onDelete(game)
+        }
+        onPress={() => onOpen(game)}
+      >
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <AppText variant="titleMedium" scaleLimit="row">
+              {title}
             </AppText>
+            {isCompleted ? (
+              <AppIcon name="check-circle" color="success" size={22} />
+            ) : (
+              <Badge isSmall label="Abandoned" />
+            )}
           </View>
-        </Touchable>
-      </Card>
+          <AppText scaleLimit="row">{figures}</AppText>
+          <AppText variant="bodySmall" color="onSurfaceVariant" scaleLimit="row">
+            {origin}
+          </AppText>
+        </View>
+      </ThumbnailCard>
     </Swipeable>
   );
 });
@@ -91,14 +85,6 @@ function DeleteBackground() {
 
 const styles = StyleSheet.create({
   swipeable: { overflow: 'visible' },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-  },
-  compactContent: { gap: SPACING.sm, padding: SPACING.sm },
   text: { flex: 1 },
   titleRow: {
     flexDirection: 'row',

@@ -4,7 +4,7 @@ export interface SaveTask {
   save(): Promise<void>;
 }
 
-export interface SyncedValue extends SaveTask {
+interface SyncedValue extends SaveTask {
   /** Reads the stored value and merges it into the state. Rejects on failure. */
   load(): Promise<void>;
   /** Lets the next save overwrite the stored value without reading it. */
