@@ -59,7 +59,9 @@ async function createAppDriver(page) {
     /** Drags the scrubber from its middle to `fraction` of its length. */
     async scrubTo(fraction) {
       const { x, y, width, height } = await page.getByRole('slider').boundingBox();
-      await dragTouch({ x: x + width / 2, y: y + height / 2 }, (fraction - 0.5) * width, 0, 1);
+      await dragTouch({ x: x + width / 2, y: y + height / 2 }, (fraction - 0.5) * width, 0);
+      // Chromium treats a lift in motion as a fling, and then drops the next tap.
+      await page.waitForTimeout(250);
       await liftTouch();
     },
 

@@ -12,7 +12,7 @@
         height: 100%;
         overflow: hidden;
         /* A horizontal drag must not navigate back. */
-        overscroll-behavior: none;
+        touch-action: pan-y;
       }
       #root {
         display: flex;

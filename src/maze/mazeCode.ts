@@ -21,7 +21,7 @@ export type MazeCodeError =
   | 'Code looks mistyped'
   | 'More than one maze code';
 
-export type MazeCodeResult = { ok: true; spec: MazeSpec } | { ok: false; error: MazeCodeError };
+type MazeCodeResult = { ok: true; spec: MazeSpec } | { ok: false; error: MazeCodeError };
 
 export function formatMazeCode(parameters: MazeParameters): string {
   assertValidParameters(parameters);

@@ -13,7 +13,7 @@ import type { ScreenProps } from '@navigation/types';
 
 const NO_MOVES_TEXT = {
   title: 'No moves to replay',
-  message: 'This game ended before its first step.',
+  message: 'This game was left before its very first step.',
 };
 
 const INVALID_MOVES_TEXT = {

@@ -55,5 +55,5 @@ export function BoardCard({ mazeSize, label, isBare, isHidden, children }: Props
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   // Absolute, so that the canvas has no effect on the measured area.
-  frame: { position: 'absolute' },
+  frame: { position: 'absolute', overflow: 'hidden' },
 });

@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     paddingBottom: 40,
   },
   tile: { marginBottom: SPACING.sm, padding: 14, borderRadius: 28 },
-  message: { maxWidth: 256 },
+  message: { maxWidth: 244 },
   actions: { minWidth: 216, marginTop: SPACING.md },
 });

@@ -31,24 +31,26 @@ export function MazeCard(props: Props) {
 
   return (
     <ThumbnailCard spec={spec} moves={moves} label={label} onPress={onPress}>
-      <View style={styles.text}>
-        <View style={styles.categoryRow}>
-          <AppText variant="labelSmall" color="primary" scaleLimit="dense">
-            {category}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <View style={styles.categoryRow}>
+            <AppText variant="labelSmall" color="primary" scaleLimit="dense">
+              {category}
+            </AppText>
+            {badge && isCompact && <Badge {...badge} isSmall />}
+          </View>
+          <AppText variant="titleMedium" scaleLimit="row">
+            {title}
           </AppText>
-          {badge && isCompact && <Badge {...badge} isSmall />}
+          <View style={styles.detailRow}>
+            {isSolved && <AppIcon name="check-circle" color="success" size={16} />}
+            <AppText color="onSurfaceVariant" scaleLimit="row" style={styles.detail}>
+              {detail}
+            </AppText>
+          </View>
         </View>
-        <AppText variant="titleMedium" scaleLimit="row">
-          {title}
-        </AppText>
-        <View style={styles.detailRow}>
-          {isSolved && <AppIcon name="check-circle" color="success" size={16} />}
-          <AppText color="onSurfaceVariant" scaleLimit="row" style={styles.text}>
-            {detail}
-          </AppText>
-        </View>
+        {badge && !isCompact && <Badge {...badge} />}
       </View>
-      {badge && !isCompact && <Badge {...badge} />}
       {!badge && (
         <View style={[styles.playSymbol, { backgroundColor: colors.primaryContainer }]}>
           <AppIcon name="play" color="onPrimaryContainer" />
@@ -59,7 +61,9 @@ export function MazeCard(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  text: { flexGrow: 1, maxWidth: '100%' },
+  detail: { flexShrink: 1 },
   detailRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   categoryRow: {
     flexDirection: 'row',

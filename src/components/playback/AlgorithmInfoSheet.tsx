@@ -35,7 +35,7 @@ export function AlgorithmInfoSheet({ info, onClose }: Props) {
             alwaysBounceHorizontal={false}
             style={[styles.code, { backgroundColor: colors.surfaceVariant }]}
           >
-            <AppText variant="bodySmall" isMonospace style={styles.codeText}>
+            <AppText variant="bodySmall" isMonospace scaleLimit="dense" style={styles.codeText}>
               {pseudocode.join('\n')}
             </AppText>
           </ScrollView>
