@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeScreenReader } from '../fakes/fakeServices';
 import { createGameFixture, getShortestMoves, SMALL_SPEC } from '../fixtures/games';
@@ -173,6 +173,12 @@ describe('the arrow pad', () => {
   test('is absent by default', async () => {
     await startNewGame();
     expect(queryButton('Move down')).not.toBeOnTheScreen();
+  });
+
+  test('appears when a screen reader is turned on', async () => {
+    const { screenReader } = await startNewGame();
+    await act(() => screenReader.emit(true));
+    expect(getButton('Move down')).toBeOnTheScreen();
   });
 
   test('moves one cell for each tap', async () => {

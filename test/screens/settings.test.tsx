@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { THEMES } from '@styles/themes';
 
@@ -113,6 +114,15 @@ describe('How to play', () => {
       await pressButtons(button);
     }
     expectHeading('Mazeline');
+  });
+
+  test('turns to the next card on a swipe to the left', async () => {
+    await launchApp();
+    await pressButtons('How to play');
+    await act(() =>
+      fireGestureHandler(getByGestureTestId('page-gesture'), [{ translationX: -80 }])
+    );
+    expectHeading('Hints and records');
   });
 
   test('can be skipped back to Settings', async () => {
