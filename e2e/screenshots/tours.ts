@@ -35,7 +35,8 @@ async function finishGame(app, overrides, bestMs) {
 }
 
 async function capturePlayback(app, capture, name) {
-  await capture(`${name}-1-start`);
+  // Software WebGL is slow to draw a new canvas.
+  await capture(`${name}-1-start`, 2500);
   await app.scrubTo(0.55);
   await capture(`${name}-2-middle`);
   await app.scrubTo(1);
@@ -87,7 +88,7 @@ export const TOURS = {
     await capture('new-maze-4-spinner');
     await app.open({ scenario: 'failing-saves' });
     await app.tapButton(/^Daily maze/);
-    await capture('play-5-save-failure');
+    await capture('play-5-save-failure', 2000);
   },
 
   async play(app, capture) {

@@ -29,6 +29,7 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
   const comparedRuns = useComparedRuns(spec.code, runs);
   const playback = useAlgorithmPlayback(Math.max(...runs.map(run => run.visitedOrder.length)));
   const { frame, frameIndex, frameCount } = playback;
+  const isFinished = frameIndex === frameCount;
 
   const tiles = runs.map(run => (
     <RaceTile
@@ -54,8 +55,8 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
         minDetailsHeight={isCompact ? 52 : 82}
         details={
           <ScrollingDetails>
-            <CaptionCard {...getRaceCaption(runs, frameIndex === frameCount)} />
-            <ComparisonTable runs={comparedRuns} />
+            <CaptionCard {...getRaceCaption(runs, isFinished)} />
+            {isFinished && <ComparisonTable runs={comparedRuns} />}
           </ScrollingDetails>
         }
         controls={<PlaybackControls playback={playback} info={ALL_SOLVER_INFO} />}
