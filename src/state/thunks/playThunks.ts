@@ -4,10 +4,9 @@ import { applyMove, getAutoMoveDirection, isAtExit } from '@game/moves';
 import type { Direction } from '@maze';
 import type { HapticEffect } from '@services/types';
 
-import { selectMazeOfGame } from '../selectors';
+import { selectMazeOfGame, selectUnpausedGame } from '../selectors';
 import { continueGame, finishGame, recordHint } from '../slices/gameSlice';
 import type { AppThunk } from '../store';
-import { selectUnpausedGame } from './sessionThunks';
 
 export interface MoveResult {
   /** `ignored` means that the game is paused or over. */

@@ -1,8 +1,7 @@
 import { createGame, endGame } from '@game/lifecycle';
-import { getElapsedMs } from '@game/timer';
 import type { Game, GameRequest } from '@game/types';
 
-import type { RootState } from '../rootReducer';
+import { selectUnpausedGame } from '../selectors';
 import {
   continueGame,
   finishGame,
@@ -12,12 +11,6 @@ import {
 } from '../slices/gameSlice';
 import type { AppThunk } from '../store';
 import { loadBestRecord, saveChanges } from './storageThunks';
-
-/** Returns the active game with its time counted up to `nowMs`, or null if none is being played. */
-export function selectUnpausedGame({ game }: RootState, nowMs: number): Game | null {
-  if (!game.active || game.isPaused) return null;
-  return { ...game.active, elapsedMs: getElapsedMs(game.active, game.runningSinceMs, nowMs) };
-}
 
 /** Has no effect unless `gameId` is the active game and is not paused. */
 export function pauseGame(gameId: string): AppThunk {
