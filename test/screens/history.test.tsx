@@ -50,7 +50,7 @@ async function swipeRowAway(rowIndex) {
   await advanceTime(0);
 }
 
-test('a fresh install shows "No games yet" and a New Maze button (check 1)', async () => {
+test('a fresh install shows "No games yet" and a New Maze button (acceptance check 1)', async () => {
   await launchApp();
   await pressButtons('History');
   expectText('No games yet');
@@ -58,7 +58,7 @@ test('a fresh install shows "No games yet" and a New Maze button (check 1)', asy
   expectHeading('New Maze');
 });
 
-test('a game replays to the exit, and is gone after a swipe and a restart (check 12)', async () => {
+test('a game replays to the exit, and is gone after a swipe and a restart (acceptance check 12)', async () => {
   const services = await openReplay(HISTORY[0]);
   await pressButtons('Play');
   await advanceTime(1140);

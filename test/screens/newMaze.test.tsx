@@ -33,7 +33,7 @@ test.each([
   [37, 'Increase size', [39, 41, 41]],
   [19, 'Decrease size', [17, 15, 15]],
 ])(
-  'from %i, %s gives the odd sizes %p and stops (check 2)',
+  'from %i, %s gives the odd sizes %p and stops (acceptance check 2)',
   async (size, button, expectedSizes) => {
     await openNewMaze({ ...SMALL_SPEC, size });
     for (const expectedSize of expectedSizes) {
@@ -43,7 +43,7 @@ test.each([
   }
 );
 
-test('Kruskal at 25 with seed 12345 gives the same grid and code twice (check 3)', async () => {
+test('Kruskal at 25 with seed 12345 gives the same grid and code twice (acceptance check 3)', async () => {
   await launchApp();
   const mazes = [];
   for (let attempt = 0; attempt < 2; attempt++) {
@@ -58,14 +58,17 @@ test('Kruskal at 25 with seed 12345 gives the same grid and code twice (check 3)
   expect(mazes[1]).toEqual(mazes[0]);
 });
 
-test.each([15, 41])('each algorithm shows a perfect maze at size %i (check 4)', async size => {
-  await openNewMaze({ ...SMALL_SPEC, size });
-  for (const algorithm of ALGORITHMS) {
-    await selectOption(ALGORITHM_LABELS[algorithm]);
-    expect(getPreviewedMaze(size)).toEqual(createMaze({ size, algorithm, seed: 0 }));
-    expectPerfectMaze(getPreviewedMaze(size));
+test.each([15, 41])(
+  'each algorithm shows a perfect maze at size %i (acceptance check 4)',
+  async size => {
+    await openNewMaze({ ...SMALL_SPEC, size });
+    for (const algorithm of ALGORITHMS) {
+      await selectOption(ALGORITHM_LABELS[algorithm]);
+      expect(getPreviewedMaze(size)).toEqual(createMaze({ size, algorithm, seed: 0 }));
+      expectPerfectMaze(getPreviewedMaze(size));
+    }
   }
-});
+);
 
 test('with a blank seed, Play opens the previewed maze also after Visualise', async () => {
   const { store } = await launchApp();

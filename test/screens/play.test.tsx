@@ -32,7 +32,7 @@ const COLORS = THEMES.light.board;
 const findCells = async color => (await drawBoard(15)).findCells(color);
 
 describe('a swipe into a wall', () => {
-  test('buzzes, and neither counts nor starts the timer (check 5)', async () => {
+  test('buzzes, and neither counts nor starts the timer (acceptance check 5)', async () => {
     const { haptics } = await startNewGame();
     await swipeMoves('U');
     await advanceTime(1500);
@@ -60,7 +60,7 @@ test('the board draws the character at the end of its path', async () => {
   expect(await findCells(COLORS.path)).toEqual(sortCells(PATH.slice(1, 6)));
 });
 
-test('reaching the exit shows Result and adds a completed game to History (check 6)', async () => {
+test('reaching the exit shows Result and adds a completed game to History (acceptance check 6)', async () => {
   const { haptics } = await startNewGame();
   await swipeMoves(MOVES, 100);
   await advanceTime(600);
@@ -83,7 +83,7 @@ test('during the celebration the game is already saved and swipes do nothing', a
 });
 
 describe('a hint', () => {
-  test('highlights five path cells and ignores a second tap within 2 s (check 7)', async () => {
+  test('highlights five path cells and ignores a second tap within 2 s (acceptance check 7)', async () => {
     const { store } = await startNewGame();
     await pressButtons('Hint');
     await advanceTime(1999);
@@ -115,7 +115,7 @@ describe('a hint', () => {
   );
 });
 
-test('after a kill, resuming restores position, steps and time (check 11)', async () => {
+test('after a kill, resuming restores position, steps and time (acceptance check 11)', async () => {
   const services = await startNewGame();
   await swipeMoves(MOVES.slice(0, 10), 500);
   await relaunchApp(services);

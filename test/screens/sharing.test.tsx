@@ -76,7 +76,7 @@ describe('Share', () => {
 });
 
 describe('Import', () => {
-  test('a code copied in one install gives the same maze in a fresh one (check 9)', async () => {
+  test('a code copied in one install gives the same maze in a fresh one (acceptance check 9)', async () => {
     const { clipboard } = await openShare();
     const sharedMaze = getPreviewedMaze(15);
     await pressButtons('Copy');
@@ -89,7 +89,7 @@ describe('Import', () => {
     expect(store.getJson('active')).toMatchObject({ spec: SMALL_SPEC, source: 'imported' });
   });
 
-  test('a changed last character shows the error and disables Play (check 10)', async () => {
+  test('a changed last character shows the error and disables Play (acceptance check 10)', async () => {
     await openImport();
     await typeText('Maze code', 'M1-15-K-0-J');
     expectText('Code looks mistyped');

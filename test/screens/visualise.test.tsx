@@ -42,7 +42,7 @@ const listTableRows = () =>
   screen.queryAllByLabelText(/: Visited \d+/).map(row => row.props['aria-label']);
 const listInnerCells = cells => sortCells(cells).filter(cell => !isEndpoint(15, cell));
 
-test('BFS and A* at Fast give equal path lengths, and A* visits no more (check 8)', async () => {
+test('BFS and A* at Fast give equal path lengths, and A* visits no more (acceptance check 8)', async () => {
   await openVisualise(VECTOR);
   await selectOption('Fast');
   await runSolver('BFS');
