@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createMaze, findShortestPath } from '@maze';
@@ -19,6 +19,7 @@ import {
   pressButtons,
   relaunchApp,
   resumeStoredGame,
+  setWindowSize,
   startNewGame,
   swipeMoves,
 } from '../support/appDriver';
@@ -91,6 +92,15 @@ describe('a hint', () => {
     expect(await findCells(COLORS.hint)).toEqual(sortCells(PATH.slice(1, 6)));
     expectLabel('Hints 1');
     expect(store.getJson('active').hintsUsed).toBe(1);
+  });
+
+  test('does not return after fading when the device rotates', async () => {
+    await startNewGame();
+    await pressButtons('Hint');
+    await advanceTime(3500);
+    await act(() => setWindowSize(1180, 820));
+    await advanceTime(0);
+    expect(await findCells(COLORS.hint)).toEqual([]);
   });
 
   test('is available again after 2 s, and does not start the timer', async () => {

@@ -24,10 +24,14 @@ function addListener(listeners, listener) {
   return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
 }
 
+export function setWindowSize(width, height) {
+  const window = { width, height, scale: 3, fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: START_TIME });
-  const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
-  Dimensions.set({ window, screen: window });
+  setWindowSize(390, 844);
   appStateListeners = { change: [], blur: [] };
   backListeners = [];
   jest

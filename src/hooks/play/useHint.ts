@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useAppStore } from '@state/hooks';
 import { selectMazeOfGame } from '@state/selectors';
@@ -6,6 +6,9 @@ import { requestHint } from '@state/thunks/playThunks';
 import { describeHint } from '@text/announcements';
 
 import { useServices } from '../useServices';
+
+export const HINT_VISIBLE_MS = 3000;
+export const HINT_FADE_MS = 300;
 
 export interface Hint {
   /** The game's hint count with this hint included. */
@@ -17,6 +20,13 @@ export function useHint() {
   const store = useAppStore();
   const { screenReader } = useServices();
   const [hint, setHint] = useState<Hint | null>(null);
+
+  // A rotation remounts the board, which would show a faded hint again.
+  useEffect(() => {
+    if (!hint) return;
+    const timeoutId = setTimeout(() => setHint(null), HINT_VISIBLE_MS + HINT_FADE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [hint]);
 
   /** Returns false if no hint is available. */
   const showHint = useCallback(() => {

@@ -2,13 +2,11 @@ import { Circle } from '@shopify/react-native-skia';
 import { memo, useEffect } from 'react';
 import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 
+import { HINT_FADE_MS, HINT_VISIBLE_MS } from '@hooks/play/useHint';
 import { getPosition } from '@maze';
 import type { BoardColors } from '@styles/themes';
 
 import { getHintRadius } from '../hintRadius';
-
-const VISIBLE_DURATION_MS = 3000;
-const FADE_DURATION_MS = 300;
 
 interface Props {
   mazeSize: number;
@@ -22,8 +20,8 @@ export const HintLayer = memo(function HintLayer({ mazeSize, cells, colors }: Pr
 
   useEffect(() => {
     // Under Reduce Motion the delay would be skipped by default, and the hint never seen.
-    const fadeOut = withTiming(0, { duration: FADE_DURATION_MS });
-    opacity.set(withDelay(VISIBLE_DURATION_MS, fadeOut, ReduceMotion.Never));
+    const fadeOut = withTiming(0, { duration: HINT_FADE_MS });
+    opacity.set(withDelay(HINT_VISIBLE_MS, fadeOut, ReduceMotion.Never));
   }, [opacity]);
 
   return cells.map((cell, index) => {
