@@ -1,7 +1,7 @@
 // Writes screenshots/DEVICE-THEME/STATE.png for every state of every screen.
 import { test } from '../appDriver';
+import { CAPTURE_SEQUENCES, NOW } from './sequences';
 import { installTextScale } from './textScale';
-import { NOW, TOURS } from './tours';
 
 const PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20 } };
@@ -30,13 +30,13 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
         timezoneId: 'UTC',
       });
 
-      for (const [tourName, runTour] of Object.entries(TOURS)) {
-        test(tourName, async ({ app, page }) => {
+      for (const [sequenceName, runSequence] of Object.entries(CAPTURE_SEQUENCES)) {
+        test(sequenceName, async ({ app, page }) => {
           await app.session.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await page.clock.setSystemTime(NOW);
           if (textScale) await page.addInitScript(installTextScale, textScale);
 
-          await runTour(app, async (stateName, settleMs = SETTLE_MS) => {
+          await runSequence(app, async (stateName, settleMs = SETTLE_MS) => {
             await page.waitForTimeout(settleMs);
             await page.screenshot({ path: `screenshots/${variant}/${stateName}.png` });
           });

@@ -7,10 +7,7 @@ export const EMPTY_PATH = 'M0 0';
 
 const pointsBySize = new Map<number, string[]>();
 
-/**
- * Returns the coordinates of each cell index as text. Converting numbers to text is most of the
- * cost of a path on Hermes, so each of the 14 sizes is converted once.
- */
+/** Returns the coordinates of each cell index as text, converted once for each size. */
 function getPoints(size: number): string[] {
   let points = pointsBySize.get(size);
   if (!points) {

@@ -14,7 +14,7 @@ import { useServices } from './useServices';
 const REPORT_INTERVAL_MS = 100;
 
 /** Keeps its identity while frames advance, so that memoised controls do not render with them. */
-export interface Transport {
+export interface PlaybackController {
   isPlaying: boolean;
   framesPerSecond: number;
   togglePlaying(): void;
@@ -31,7 +31,7 @@ export interface Playback {
   frame: SharedValue<number>;
   /** The current frame, for React. It follows ten times a second, and exactly when stopped. */
   frameIndex: number;
-  transport: Transport;
+  controller: PlaybackController;
 }
 
 /** The position at one monotonic time, from which each thread derives later positions. */
@@ -81,7 +81,7 @@ export function usePlayback(frameCount: number, initialFramesPerSecond: number):
     };
   }, [anchor, clock, frameCount, position]);
 
-  const transport = useMemo<Transport>(() => {
+  const controller = useMemo<PlaybackController>(() => {
     const isPlaying = anchor.timeMs !== null;
     const getCurrentPosition = () => getPosition(anchor, clock.getMonotonicMs());
 
@@ -109,7 +109,7 @@ export function usePlayback(frameCount: number, initialFramesPerSecond: number):
     };
   }, [anchor, clock, frameCount]);
 
-  useFocusLoss(transport.pausePlayback);
+  useFocusLoss(controller.pausePlayback);
 
-  return { frameCount, frame, frameIndex, transport };
+  return { frameCount, frame, frameIndex, controller };
 }

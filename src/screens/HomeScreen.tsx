@@ -5,7 +5,7 @@ import { RoundButton } from '@components/common/RoundButton';
 import { Screen } from '@components/common/Screen';
 import { ScrollContent } from '@components/common/ScrollContent';
 import { DailyCard } from '@components/home/DailyCard';
-import { Masthead } from '@components/home/Masthead';
+import { HomeHeader } from '@components/home/HomeHeader';
 import { ResumeCard } from '@components/home/ResumeCard';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import type { ScreenProps } from '@navigation/types';
@@ -34,7 +34,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       }
     >
       <ScrollContent>
-        <Masthead />
+        <HomeHeader />
         <View style={styles.actions}>
           <RoundButton
             label="How to play"

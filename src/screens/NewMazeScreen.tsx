@@ -77,7 +77,7 @@ export function NewMazeScreen({ navigation }: ScreenProps<'NewMaze'>) {
             width={getSquareWidth(PREVIEW_HEIGHT_RATIO)}
             label="Preview of the maze"
           />
-          <View style={styles.previewFacts}>
+          <View style={styles.previewFooter}>
             <Badge
               icon="map-marker-path"
               label={`Shortest path ${formatCount(optimalLength, 'step')}`}
@@ -121,7 +121,7 @@ export function NewMazeScreen({ navigation }: ScreenProps<'NewMaze'>) {
 
 const styles = StyleSheet.create({
   inactive: { opacity: 0.3, pointerEvents: 'none' },
-  previewFacts: {
+  previewFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

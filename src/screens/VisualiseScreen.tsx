@@ -12,8 +12,9 @@ import { RunCounters } from '@components/visualise/RunCounters';
 import { SolverPicker } from '@components/visualise/SolverPicker';
 import { VisualiseAppBar } from '@components/visualise/VisualiseAppBar';
 import { useAlgorithmPlayback } from '@hooks/useAlgorithmPlayback';
+import { useComparedRuns, useRunCompletion } from '@hooks/useComparison';
 import { useMaze } from '@hooks/useMaze';
-import { useComparedRuns, useRunCompletion, useSolverRuns } from '@hooks/useSolverRuns';
+import { useSolverRuns } from '@hooks/useSolverRuns';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import { type Solver, SOLVERS } from '@maze';
 import type { ScreenProps } from '@navigation/types';
@@ -32,13 +33,13 @@ export function VisualiseScreen(props: ScreenProps<'Visualise'>) {
   const playback = useAlgorithmPlayback(run.visitedOrder.length);
   const isFinished = useRunCompletion(run, playback.frameIndex);
 
-  const { transport } = playback;
+  const { controller } = playback;
   const changeSolver = useCallback(
     (nextSolver: Solver) => {
-      transport.seekTo(0);
+      controller.seekTo(0);
       setSolver(nextSolver);
     },
-    [transport]
+    [controller]
   );
 
   // A short screen has spare width beside the board, and no spare height below it.

@@ -46,6 +46,6 @@ export function formatCalendarDate(date: string): string {
   return CALENDAR_DATE_FORMAT.format(new Date(date));
 }
 
-export function joinFacts(...facts: string[]): string {
-  return facts.join(' · ');
+export function joinWithDots(...parts: string[]): string {
+  return parts.join(' · ');
 }

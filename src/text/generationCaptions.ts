@@ -1,8 +1,8 @@
 import { type Algorithm, countRooms, type Generation, type GenerationStep } from '@maze';
 
+import { type Caption, START_PROMPT } from './caption';
 import { formatCount } from './format';
 import { ALGORITHM_LABELS } from './labels';
-import type { Caption } from './solverCaptions';
 
 type StepKind = GenerationStep['kind'];
 
@@ -57,7 +57,7 @@ export function getGenerationCaption(
 ): Caption {
   const roomCount = countRooms(maze.size);
   if (frame === 0) {
-    return { title: INITIAL_TITLES[algorithm], detail: 'Press play, or go one step at a time.' };
+    return { title: INITIAL_TITLES[algorithm], detail: START_PROMPT };
   }
   if (frame === steps.length) {
     return {

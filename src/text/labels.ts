@@ -2,7 +2,7 @@ import type { GameSource } from '@game/types';
 import type { Algorithm, Direction, MazeParameters, Solver } from '@maze';
 import type { Speed } from '@storage/settingsStorage';
 
-import { formatCount, formatSize, formatTime, joinFacts } from './format';
+import { formatCount, formatSize, formatTime, joinWithDots } from './format';
 
 export const ALGORITHM_LABELS: Record<Algorithm, string> = {
   dfs: 'DFS',
@@ -33,9 +33,9 @@ export const DIRECTION_LABELS: Record<Direction, string> = {
 };
 
 export function formatMazeTitle({ size, algorithm }: MazeParameters): string {
-  return joinFacts(formatSize(size), ALGORITHM_LABELS[algorithm]);
+  return joinWithDots(formatSize(size), ALGORITHM_LABELS[algorithm]);
 }
 
 export function formatTimeAndSteps(durationMs: number, stepCount: number): string {
-  return joinFacts(formatTime(durationMs), formatCount(stepCount, 'step'));
+  return joinWithDots(formatTime(durationMs), formatCount(stepCount, 'step'));
 }

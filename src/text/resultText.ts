@@ -3,7 +3,7 @@ import type { ChallengeOutcome } from '@game/challenge';
 import { formatMazeLink } from '@game/mazeLink';
 import type { BestRecord } from '@game/types';
 
-import { formatCount, formatDifference, formatTime, joinFacts } from './format';
+import { formatCount, formatDifference, formatTime, joinWithDots } from './format';
 import { formatTimeAndSteps } from './labels';
 
 export function formatRecordOutcome(outcome: RecordOutcome): string {
@@ -11,7 +11,7 @@ export function formatRecordOutcome(outcome: RecordOutcome): string {
     case 'firstRecord':
       return 'First record for this maze';
     case 'newBest':
-      return joinFacts(
+      return joinWithDots(
         'New best',
         outcome.savedMs > 0
           ? `${formatDifference(outcome.savedMs)} faster`
@@ -20,7 +20,7 @@ export function formatRecordOutcome(outcome: RecordOutcome): string {
     case 'notBeaten':
       return `Best so far ${formatTimeAndSteps(outcome.best.bestMs, outcome.best.bestSteps)}`;
     case 'hintsUsed':
-      return joinFacts('Hints used', 'no record');
+      return joinWithDots('Hints used', 'no record');
   }
 }
 

@@ -10,13 +10,9 @@ import {
   type SolverRun,
 } from '@maze';
 
+import { type Caption, START_PROMPT } from './caption';
 import { formatCount } from './format';
 import { DIRECTION_LABELS, SOLVER_LABELS } from './labels';
-
-export interface Caption {
-  title: string;
-  detail: string;
-}
 
 const COMPARISON_LESSON =
   'A perfect maze has only one route, so solvers differ in work and not in path.';
@@ -69,7 +65,7 @@ const STEP_DESCRIBERS: Record<Solver, StepDescriber> = {
 export function getSolverCaption(maze: Maze, run: SolverRun, frame: number): Caption {
   const label = SOLVER_LABELS[run.solver];
   if (frame === 0) {
-    return { title: `${label} is ready.`, detail: 'Press play, or go one step at a time.' };
+    return { title: `${label} is ready.`, detail: START_PROMPT };
   }
   if (frame < run.visitedOrder.length) return STEP_DESCRIBERS[run.solver](maze, run, frame);
 

@@ -28,8 +28,8 @@ function getLuminance(color) {
 }
 
 describe.each(Object.entries(THEMES))('%s theme', (_, { colors }) => {
-  test.each(TEXT_PAIRS)('%s on %s has a contrast of at least 4.5', (textColor, groundColor) => {
-    const luminances = [textColor, groundColor].map(name => getLuminance(colors[name]) + 0.05);
+  test.each(TEXT_PAIRS)('%s on %s has a contrast of at least 4.5', (textColor, backgroundColor) => {
+    const luminances = [textColor, backgroundColor].map(name => getLuminance(colors[name]) + 0.05);
     expect(Math.max(...luminances) / Math.min(...luminances)).toBeGreaterThanOrEqual(4.5);
   });
 });

@@ -10,7 +10,7 @@ type Props = PropsWithChildren<{
   mazeSize: number;
   label: string;
   /** Leaves out the card, for a board that is already on one. */
-  isBare?: boolean;
+  isFrameless?: boolean;
   isHidden?: boolean;
 }>;
 
@@ -18,12 +18,12 @@ type Props = PropsWithChildren<{
  * The largest square canvas that fits its parent. `children` are Skia elements in cell units.
  * They render in Skia's own React tree, which has none of the app's contexts.
  */
-export function BoardCard({ mazeSize, label, isBare, isHidden, children }: Props) {
+export function BoardCard({ mazeSize, label, isFrameless, isHidden, children }: Props) {
   const [width, setWidth] = useState(0);
-  const padding = isBare ? 0 : getBoardPadding(width);
+  const padding = isFrameless ? 0 : getBoardPadding(width);
   const scale = Math.max(width - 2 * padding, 0) / mazeSize;
   const origin = padding + scale / 2;
-  const Frame = isBare ? View : Card;
+  const Frame = isFrameless ? View : Card;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A covered screen can report an empty layout.

@@ -20,10 +20,10 @@ interface Props {
   run: SolverRun;
   /** May exceed the length of `run`, which then stays finished. */
   frame: SharedValue<number>;
-  isBare?: boolean;
+  isFrameless?: boolean;
 }
 
-export const SolverBoard = memo(function SolverBoard({ maze, run, frame, isBare }: Props) {
+export const SolverBoard = memo(function SolverBoard({ maze, run, frame, isFrameless }: Props) {
   const { board: colors } = useAppTheme();
   const geometry = useMemo(() => createRunGeometry(maze.size, run), [maze, run]);
   const { frameCount } = geometry;
@@ -37,7 +37,7 @@ export const SolverBoard = memo(function SolverBoard({ maze, run, frame, isBare 
   const label = `The maze, as ${SOLVER_LABELS[run.solver]} explores it`;
 
   return (
-    <BoardCard mazeSize={maze.size} label={label} isBare={isBare}>
+    <BoardCard mazeSize={maze.size} label={label} isFrameless={isFrameless}>
       {geometry.tintBands.map((band, index) => (
         <TimelinePath
           key={index}

@@ -1,5 +1,6 @@
 import { AppText } from './AppText';
 import { ButtonPair } from './ButtonPair';
+import { Heading } from './Heading';
 import { ModalCard } from './ModalCard';
 
 interface Props {
@@ -25,9 +26,7 @@ export function ConfirmDialog(props: Props) {
         />
       }
     >
-      <AppText role="heading" variant="headlineSmall" scaleLimit="dense">
-        {title}
-      </AppText>
+      <Heading>{title}</Heading>
       <AppText variant="bodyLarge" color="onSurfaceVariant">
         {message}
       </AppText>

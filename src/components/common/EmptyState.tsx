@@ -6,6 +6,7 @@ import { SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
 
 import { AppText } from './AppText';
+import { Heading } from './Heading';
 import { ScrollContent } from './ScrollContent';
 import { MazeIllustration } from '../board/MazeIllustration';
 
@@ -21,9 +22,7 @@ export function EmptyState({ title, message, children }: Props) {
         <View style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
           <MazeIllustration width={isCompact ? 88 : 120} wallColor={colors.primary} />
         </View>
-        <AppText role="heading" variant="headlineSmall" isCentered scaleLimit="dense">
-          {title}
-        </AppText>
+        <Heading isCentered>{title}</Heading>
         <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered style={styles.message}>
           {message}
         </AppText>

@@ -5,7 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Game } from '@game/types';
 import { RADIUS, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
-import { formatCount, formatDateTime, joinFacts } from '@text/format';
+import { formatCount, formatDateTime, joinWithDots } from '@text/format';
 import { formatMazeTitle, formatTimeAndSteps, SOURCE_LABELS } from '@text/labels';
 
 import { ThumbnailCard } from '../board/ThumbnailCard';
@@ -25,15 +25,14 @@ interface Props {
 export const HistoryRow = memo(function HistoryRow({ game, onOpen, onDelete }: Props) {
   const isCompleted = game.status === 'completed';
   const title = formatMazeTitle(game.spec);
-  const figures = joinFacts(
+  const figures = joinWithDots(
     formatTimeAndSteps(game.elapsedMs, game.steps),
     formatCount(game.hintsUsed, 'hint')
   );
-  const origin = joinFacts(formatDateTime(game.startedAt), SOURCE_LABELS[game.source]);
+  const origin = joinWithDots(formatDateTime(game.startedAt), SOURCE_LABELS[game.source]);
 
   return (
     <Swipeable
-      testID={`history-row-${game.id}`}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeleteBackground}

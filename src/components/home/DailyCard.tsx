@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { countStreakDays, getDailySpec } from '@game/daily';
 import { useToday } from '@hooks/useToday';
 import { useAppSelector } from '@state/hooks';
-import { formatCalendarDate, formatCount, formatTime, joinFacts } from '@text/format';
+import { formatCalendarDate, formatCount, formatTime, joinWithDots } from '@text/format';
 import { formatMazeTitle } from '@text/labels';
 
 import { MazeCard } from './MazeCard';
@@ -21,7 +21,7 @@ export function DailyCard() {
   const streakDays = countStreakDays(dailyTimes, today);
 
   function getDetail(): string {
-    if (game) return joinFacts('In progress', formatTime(game.elapsedMs));
+    if (game) return joinWithDots('In progress', formatTime(game.elapsedMs));
     return today in dailyTimes
       ? `Solved in ${formatTime(dailyTimes[today])}`
       : formatMazeTitle(spec);

@@ -2,6 +2,7 @@ import type { Game } from '@game/types';
 import { formatTimeAndSteps } from '@text/labels';
 
 import { AppText } from '../common/AppText';
+import { Heading } from '../common/Heading';
 import { ModalCard } from '../common/ModalCard';
 import { PillButton } from '../common/PillButton';
 
@@ -16,9 +17,7 @@ interface Props {
 export function PauseMenu({ game, onResume, onRestart, onShare, onQuit }: Props) {
   return (
     <ModalCard onDismiss={onResume}>
-      <AppText role="heading" variant="headlineSmall" isCentered scaleLimit="dense">
-        Paused
-      </AppText>
+      <Heading isCentered>Paused</Heading>
       <AppText color="onSurfaceVariant" isCentered scaleLimit="dense">
         {formatTimeAndSteps(game.elapsedMs, game.steps)}
       </AppText>

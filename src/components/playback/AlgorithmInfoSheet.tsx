@@ -6,6 +6,7 @@ import type { AlgorithmInfo } from '@text/algorithmInfo';
 
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
+import { Heading } from '../common/Heading';
 import { ModalCard } from '../common/ModalCard';
 import { PillButton } from '../common/PillButton';
 
@@ -24,9 +25,7 @@ export function AlgorithmInfoSheet({ info, onClose }: Props) {
     >
       {[info].flat().map(({ name, idea, pseudocode, guarantee, isLimitation }, index) => (
         <View key={name} style={[styles.section, index > 0 && styles.laterSection]}>
-          <AppText role="heading" variant="headlineSmall" scaleLimit="dense">
-            {name}
-          </AppText>
+          <Heading>{name}</Heading>
           <AppText variant="bodyLarge" color="onSurfaceVariant">
             {idea}
           </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import { SPACING } from '@styles/spacing';
-import type { Caption } from '@text/solverCaptions';
+import type { Caption } from '@text/caption';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

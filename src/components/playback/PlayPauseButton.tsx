@@ -1,17 +1,17 @@
-import type { Transport } from '@hooks/usePlayback';
+import type { PlaybackController } from '@hooks/usePlayback';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 
 import { RoundButton } from '../common/RoundButton';
 
-export function PlayPauseButton({ transport }: { transport: Transport }) {
+export function PlayPauseButton({ controller }: { controller: PlaybackController }) {
   const { isCompact } = useWindowLayout();
   return (
     <RoundButton
-      label={transport.isPlaying ? 'Pause' : 'Play'}
-      icon={transport.isPlaying ? 'pause' : 'play'}
+      label={controller.isPlaying ? 'Pause' : 'Play'}
+      icon={controller.isPlaying ? 'pause' : 'play'}
       kind="filled"
       diameter={isCompact ? 48 : 58}
-      onPress={transport.togglePlaying}
+      onPress={controller.togglePlaying}
     />
   );
 }

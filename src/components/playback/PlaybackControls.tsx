@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FRAMES_PER_SECOND } from '@hooks/useAlgorithmPlayback';
-import type { Playback, Transport } from '@hooks/usePlayback';
+import type { Playback, PlaybackController } from '@hooks/usePlayback';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import { SPEEDS } from '@storage/settingsStorage';
 import { SPACING } from '@styles/spacing';
@@ -29,12 +29,12 @@ interface Props {
 /** The controls of Visualise, Solver Race and the generation screen. */
 export function PlaybackControls({ playback, info }: Props) {
   const { isCompact } = useWindowLayout();
-  const { frameIndex, frameCount, transport } = playback;
+  const { frameIndex, frameCount, controller } = playback;
   return (
     <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
       <Scrubber playback={playback} />
-      <TransportButtons
-        transport={transport}
+      <PlaybackButtons
+        controller={controller}
         info={info}
         isAtStart={frameIndex === 0}
         isAtEnd={frameIndex === frameCount}
@@ -43,20 +43,20 @@ export function PlaybackControls({ playback, info }: Props) {
   );
 }
 
-interface TransportButtonsProps extends Pick<Props, 'info'> {
-  transport: Transport;
+interface PlaybackButtonsProps extends Pick<Props, 'info'> {
+  controller: PlaybackController;
   isAtStart: boolean;
   isAtEnd: boolean;
 }
 
-const TransportButtons = memo(function TransportButtons(props: TransportButtonsProps) {
-  const { transport, info, isAtStart, isAtEnd } = props;
+const PlaybackButtons = memo(function PlaybackButtons(props: PlaybackButtonsProps) {
+  const { controller, info, isAtStart, isAtEnd } = props;
   const { isCompact } = useWindowLayout();
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const buttonProps = { kind: 'outlined', diameter: isCompact ? 44 : 48 } as const;
 
   function openInfo(): void {
-    transport.pausePlayback();
+    controller.pausePlayback();
     setIsInfoOpen(true);
   }
 
@@ -67,22 +67,22 @@ const TransportButtons = memo(function TransportButtons(props: TransportButtonsP
           {...buttonProps}
           label="Reset"
           icon="restart"
-          onPress={() => transport.seekTo(0)}
+          onPress={() => controller.seekTo(0)}
         />
         <RoundButton
           {...buttonProps}
           label="Step back"
           icon="skip-previous"
           isDisabled={isAtStart}
-          onPress={() => transport.seekBy(-1)}
+          onPress={() => controller.seekBy(-1)}
         />
-        <PlayPauseButton transport={transport} />
+        <PlayPauseButton controller={controller} />
         <RoundButton
           {...buttonProps}
           label="Step"
           icon="skip-next"
           isDisabled={isAtEnd}
-          onPress={() => transport.seekBy(1)}
+          onPress={() => controller.seekBy(1)}
         />
         <RoundButton
           {...buttonProps}
@@ -94,8 +94,8 @@ const TransportButtons = memo(function TransportButtons(props: TransportButtonsP
       <SegmentedControl
         label="Speed"
         options={SPEED_OPTIONS}
-        value={transport.framesPerSecond}
-        onChange={transport.changeSpeed}
+        value={controller.framesPerSecond}
+        onChange={controller.changeSpeed}
       />
       {isInfoOpen && <AlgorithmInfoSheet info={info} onClose={() => setIsInfoOpen(false)} />}
     </>

@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@styles/spacing';
 import { useAppTheme } from '@styles/themes';
 
 export function Scrubber({
-  playback: { frameIndex, frameCount, transport },
+  playback: { frameIndex, frameCount, controller },
 }: {
   playback: Playback;
 }) {
@@ -25,7 +25,7 @@ export function Scrubber({
       maximumTrackTintColor={colors.outlineVariant}
       thumbTintColor={colors.primary}
       style={styles.slider}
-      onValueChange={value => transport.seekTo(Math.round(value))}
+      onValueChange={value => controller.seekTo(Math.round(value))}
     />
   );
 }

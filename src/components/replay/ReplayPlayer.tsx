@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@game/types';
-import { type Transport, usePlayback } from '@hooks/usePlayback';
+import { type PlaybackController, usePlayback } from '@hooks/usePlayback';
 import type { Maze } from '@maze';
 import { SPACING } from '@styles/spacing';
-import { formatCount, formatDateTime, formatTime, joinFacts } from '@text/format';
+import { formatCount, formatDateTime, formatTime, joinWithDots } from '@text/format';
 import { formatMazeTitle } from '@text/labels';
 
 import { BoardLayout } from '../board/BoardLayout';
@@ -44,7 +44,7 @@ export function ReplayPlayer({ game, maze, cells, footer }: Props) {
             Move {playback.frameIndex} of {game.steps}
           </AppText>
           <Scrubber playback={playback} />
-          <ReplayButtons transport={playback.transport} />
+          <ReplayButtons controller={playback.controller} />
         </View>
       }
       controls={footer}
@@ -52,16 +52,20 @@ export function ReplayPlayer({ game, maze, cells, footer }: Props) {
   );
 }
 
-const ReplayButtons = memo(function ReplayButtons({ transport }: { transport: Transport }) {
+const ReplayButtons = memo(function ReplayButtons({
+  controller,
+}: {
+  controller: PlaybackController;
+}) {
   return (
     <View style={styles.row}>
-      <PlayPauseButton transport={transport} />
+      <PlayPauseButton controller={controller} />
       <View style={styles.fill}>
         <SegmentedControl
           label="Speed"
           options={SPEED_OPTIONS}
-          value={transport.framesPerSecond}
-          onChange={transport.changeSpeed}
+          value={controller.framesPerSecond}
+          onChange={controller.changeSpeed}
         />
       </View>
     </View>
@@ -82,7 +86,7 @@ const ReplayHeader = memo(function ReplayHeader({ game }: { game: Game }) {
         )}
       </View>
       <AppText color="onSurfaceVariant" scaleLimit="dense">
-        {joinFacts(
+        {joinWithDots(
           formatDateTime(game.startedAt),
           formatTime(game.elapsedMs),
           formatCount(game.hintsUsed, 'hint')

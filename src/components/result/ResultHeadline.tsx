@@ -5,7 +5,7 @@ import { getChallengeOutcome } from '@game/challenge';
 import type { BestRecord, Game } from '@game/types';
 import { useAnnouncement } from '@hooks/useScreenReader';
 import { SPACING } from '@styles/spacing';
-import { formatCount, formatTime, joinFacts } from '@text/format';
+import { formatCount, formatTime, joinWithDots } from '@text/format';
 import { formatMazeTitle } from '@text/labels';
 import { formatChallengeOutcome, formatRecordOutcome } from '@text/resultText';
 
@@ -48,7 +48,7 @@ export function ResultHeadline({ game, previousBest }: Props) {
         isCentered
         scaleLimit="dense"
       >
-        {joinFacts('Maze solved', formatMazeTitle(game.spec))}
+        {joinWithDots('Maze solved', formatMazeTitle(game.spec))}
       </AppText>
       <AppText
         variant="displayLarge"

@@ -2,7 +2,7 @@ import { type PropsWithChildren, useState } from 'react';
 
 import { LinkRow } from './SettingsRows';
 import type { IconName } from '../common/AppIcon';
-import { AppText } from '../common/AppText';
+import { Heading } from '../common/Heading';
 import { ModalCard } from '../common/ModalCard';
 import { PillButton } from '../common/PillButton';
 
@@ -21,9 +21,7 @@ export function DialogRow({ icon, title, value, children }: Props) {
           onDismiss={closeDialog}
           footer={<PillButton label="Done" isSmall onPress={closeDialog} />}
         >
-          <AppText role="heading" variant="headlineSmall" scaleLimit="dense">
-            {title}
-          </AppText>
+          <Heading>{title}</Heading>
           {children}
         </ModalCard>
       )}

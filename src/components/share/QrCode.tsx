@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-/** Scanners need dark modules on a light ground with this margin, in either theme. */
+/** Scanners need dark modules on a light background with this margin, in either theme. */
 const MARGIN_MODULES = 4;
 
 export const QrCode = memo(function QrCode({ link, width }: { link: string; width: number }) {

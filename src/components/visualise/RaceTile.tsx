@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useRunCompletion } from '@hooks/useSolverRuns';
+import { useRunCompletion } from '@hooks/useComparison';
 import { useWindowLayout } from '@hooks/useWindowLayout';
 import { countVisitedCells, type Maze, type SolverRun } from '@maze';
-import { formatCount, joinFacts } from '@text/format';
+import { formatCount, joinWithDots } from '@text/format';
 import { SOLVER_LABELS } from '@text/labels';
 
 import { SolverBoard } from '../board/SolverBoard';
@@ -27,7 +27,7 @@ export function RaceTile({ maze, run, rank, frame, frameIndex }: Props) {
   const isFinished = useRunCompletion(run, frameIndex);
   const name = SOLVER_LABELS[run.solver];
   const rankLabel = RANK_LABELS[rank - 1];
-  const progress = joinFacts(
+  const progress = joinWithDots(
     formatCount(Math.min(frameIndex, run.visitedOrder.length), 'step'),
     formatCount(countVisitedCells(run, frameIndex), 'cell')
   );
@@ -51,7 +51,7 @@ export function RaceTile({ maze, run, rank, frame, frameIndex }: Props) {
           />
         )}
       </View>
-      <SolverBoard maze={maze} run={run} frame={frame} isBare />
+      <SolverBoard maze={maze} run={run} frame={frame} isFrameless />
       <AppText
         variant="bodySmall"
         color="onSurfaceVariant"

@@ -17,19 +17,19 @@ interface MoveControllerOptions {
   clock: Clock;
   move(direction: Direction): MoveResult;
   isAutoMoveOnSwipe(): boolean;
-  /** Called when the player comes to rest: after a single move, or at the end of an auto-move. */
-  onRest(lastResult: MoveResult): void;
+  /** Called when the player stops: after a single move, or at the end of an auto-move. */
+  onStop(lastResult: MoveResult): void;
 }
 
 export function createMoveController(options: MoveControllerOptions): MoveController {
-  const { clock, move, isAutoMoveOnSwipe, onRest } = options;
+  const { clock, move, isAutoMoveOnSwipe, onStop } = options;
   let pendingMove: { timeoutId: ReturnType<typeof setTimeout>; lastResult: MoveResult } | null =
     null;
 
   function stopAutoMove(): void {
     if (!pendingMove) return;
     clearTimeout(pendingMove.timeoutId);
-    onRest(pendingMove.lastResult);
+    onStop(pendingMove.lastResult);
     pendingMove = null;
   }
 
@@ -50,7 +50,7 @@ export function createMoveController(options: MoveControllerOptions): MoveContro
           lastResult,
         };
       } else {
-        onRest(lastResult);
+        onStop(lastResult);
         onEnd?.(lastResult);
       }
       return lastResult;
@@ -64,7 +64,7 @@ export function createMoveController(options: MoveControllerOptions): MoveContro
 
     stopAutoMove();
     const result = move(direction);
-    onRest(result);
+    onStop(result);
     return result;
   }
 

@@ -50,7 +50,7 @@ export function useMoveController(isPlaying: boolean) {
           }
           return result;
         },
-        onRest({ kind }) {
+        onStop({ kind }) {
           const { active, isPaused } = store.getState().game;
           if (!active || isPaused) return;
           const description = describePosition(selectMazeOfGame(active), active.position);

@@ -9,11 +9,11 @@ import { AppText } from '../common/AppText';
 
 const LOGO_SVG = createLogoSvg();
 
-export function Masthead() {
+export function HomeHeader() {
   const { isCompact } = useWindowLayout();
   const logoWidth = isCompact ? 64 : 104;
   return (
-    <View style={[styles.masthead, !isCompact && styles.spacious]}>
+    <View style={[styles.header, !isCompact && styles.spacious]}>
       <View aria-hidden>
         <SvgXml xml={LOGO_SVG} width={logoWidth} height={logoWidth} />
       </View>
@@ -33,7 +33,7 @@ export function Masthead() {
 }
 
 const styles = StyleSheet.create({
-  masthead: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  header: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   spacious: { paddingTop: 40, paddingBottom: SPACING.lg },
   name: { marginTop: 6 },
 });

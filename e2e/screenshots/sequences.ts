@@ -1,4 +1,4 @@
-// Each tour walks through the states of some screens and calls `capture` at each.
+// Each sequence walks through the states of some screens and calls `capture` at each.
 import { getDailySpec } from '@game/daily';
 import { formatMazeLink } from '@game/mazeLink';
 import { createMazeSpec } from '@maze';
@@ -43,7 +43,7 @@ async function capturePlayback(app, capture, name) {
   await capture(`${name}-3-end`, 1200);
 }
 
-const createPlaybackTour = (size, algorithm) => async (app, capture) => {
+const createPlaybackSequence = (size, algorithm) => async (app, capture) => {
   await openNewMaze(app, size, algorithm);
   await app.tapButton('Watch it being built');
   await capturePlayback(app, capture, `generation-${size}`);
@@ -54,7 +54,7 @@ const createPlaybackTour = (size, algorithm) => async (app, capture) => {
   await capturePlayback(app, capture, `race-${size}`);
 };
 
-export const TOURS = {
+export const CAPTURE_SEQUENCES = {
   async home(app, capture) {
     await app.open();
     await capture('home-1-fresh');
@@ -121,8 +121,8 @@ export const TOURS = {
     await capture('result-4-hints-challenge-lost', 1500);
   },
 
-  smallPlayback: createPlaybackTour(15, 'dfs'),
-  largePlayback: createPlaybackTour(41, 'kruskal'),
+  smallPlayback: createPlaybackSequence(15, 'dfs'),
+  largePlayback: createPlaybackSequence(41, 'kruskal'),
 
   async algorithms(app, capture) {
     for (const algorithm of ['division', 'prim']) {
